@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { ownerKeySchema } from './fields';
+
+export const recipientKeepRequestSchema = z.object({ allowed: z.boolean() });
+
+export const keepCodeRequestSchema = z.object({
+  keepCode: z.string().regex(/^[0-9A-HJKMNP-TV-Z]{20}$/, 'must be 20 characters of Crockford base32'),
+});
+
+export const keptCopyLinkSchema = z.object({ url: z.string() });
+
+export const adoptOwnerRequestSchema = z.object({ recoveredOwnerKey: ownerKeySchema });
