@@ -1,0 +1,80 @@
+import type { Scene } from '@advent/domain/options';
+import { getCyclicItem } from '../cyclic-item';
+import { drawGarland, drawLantern, drawPennant } from './garland';
+import { drawBulb, drawGlow, drawStar, GLOW_DEFINITION } from './shapes';
+import { repeatMarkup, wrapSvg } from './svg';
+
+const CENTER_X = 195;
+const TIER_HEIGHT = 73;
+const FOLIAGE_COLORS = ['#0F3B31', '#124438', '#154C3E', '#185545', '#1B5E4C', '#1F6854'];
+
+/** The far and near hill of each scene. */
+export const TREE_GROUND_COLORS: Record<Scene, readonly [string, string]> = {
+  winter: ['#C5D8E8', '#F4F1EA'],
+  celebration: ['#8A5680', '#3A2752'],
+  summer: ['#2F7A5C', '#17463A'],
+};
+
+function drawFirTier(tier: number): string {
+  const bottom = 520 - tier * TIER_HEIGHT;
+  const halfWidth = 190 - tier * 25.5;
+  const top = Math.max(40, bottom - 190);
+  const scallopCount = 8 - tier;
+  const scallopWidth = (halfWidth * 2) / scallopCount;
+  const hem = repeatMarkup(scallopCount, () => `q${-scallopWidth / 2} 24 ${-scallopWidth} 0`);
+  const rightSide = `Q${CENTER_X + halfWidth * 0.45} ${bottom - 52} ${CENTER_X + halfWidth} ${bottom - 8}`;
+  const leftSide = `Q${CENTER_X - halfWidth * 0.45} ${bottom - 52} ${CENTER_X} ${top}`;
+  const outline = `M${CENTER_X} ${top}${rightSide}${hem}${leftSide}Z`;
+  return `<path d="${outline}" transform="translate(0 6)" fill="#04140F" opacity="0.35"/>
+    <path d="${outline}" fill="${getCyclicItem(FOLIAGE_COLORS, tier)}"/>`;
+}
+
+// Rows of round leaf clusters cover the same area as the fir, so door positions suit both trees.
+function drawLeafTier(tier: number): string {
+  const clusterCount = getCyclicItem([5, 5, 4, 4, 3, 2], tier);
+  const halfSpan = getCyclicItem([128, 138, 126, 104, 72, 30], tier);
+  const y = 462 - tier * 70;
+  const clusters = repeatMarkup(clusterCount, (index) => {
+    const ratio = index / (clusterCount - 1);
+    return `<circle cx="${CENTER_X - halfSpan + ratio * halfSpan * 2}" cy="${y - Math.sin(ratio * Math.PI) * 8}" r="54"/>`;
+  });
+  return `<g transform="translate(0 6)" fill="#04140F" opacity="0.25">${clusters}</g>
+    <g fill="${getCyclicItem(FOLIAGE_COLORS, tier)}">${clusters}</g>`;
+}
+
+function drawFirLights(tier: number): string {
+  const halfWidth = 168 - tier * 25;
+  const bulbCount = 13 - tier * 2;
+  return repeatMarkup(bulbCount, (index) => {
+    const ratio = index / (bulbCount - 1);
+    const x = Math.round(CENTER_X - halfWidth + ratio * halfWidth * 2);
+    return drawBulb(x, Math.round(506 - tier * TIER_HEIGHT + Math.sin(ratio * Math.PI) * 7));
+  });
+}
+
+function drawLeafGarland(scene: Scene, tier: number): string {
+  const halfWidth = getCyclicItem([158, 178, 166, 144, 112, 70], tier);
+  const y = 500 - tier * TIER_HEIGHT;
+  const cord = { start: [CENTER_X - halfWidth, y], end: [CENTER_X + halfWidth, y], sag: 10 } as const;
+  const lanterns =
+    drawLantern(CENTER_X - halfWidth, y, tier) + drawLantern(CENTER_X + halfWidth, y, tier + 1);
+  if (scene === 'celebration') return drawGarland(cord, Math.round(halfWidth / 7), drawPennant) + lanterns;
+  return drawGarland(cord, Math.round(halfWidth / 14), (x, bulbY) => drawBulb(x, bulbY + 2)) + lanterns;
+}
+
+/** 390 x 620: a fir in winter, otherwise a tree in leaf. Door rows are centered at y = 116 + 73n. */
+export function drawTree(scene: Scene): string {
+  const [farGround, nearGround] = TREE_GROUND_COLORS[scene];
+  const crown =
+    scene === 'winter'
+      ? repeatMarkup(6, drawFirTier) + repeatMarkup(6, drawFirLights)
+      : repeatMarkup(6, drawLeafTier) + repeatMarkup(6, (tier) => drawLeafGarland(scene, tier));
+  return wrapSvg(
+    '0 0 390 620',
+    `${GLOW_DEFINITION}
+    <path d="M0 542Q110 520 200 540T390 542V620H0Z" fill="${farGround}"/>
+    <rect x="178" y="490" width="34" height="72" rx="4" fill="#4A2E22"/>
+    <path d="M0 566Q120 545 230 560T390 566V621H0Z" fill="${nearGround}"/>
+    ${crown}${drawGlow(CENTER_X, 42, 42)}${drawStar(CENTER_X, 40, 23, '#F3C96F')}`,
+  );
+}
