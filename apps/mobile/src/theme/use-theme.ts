@@ -1,0 +1,20 @@
+import { THEME_COLORS, type ThemeColors as TokenColors } from '@advent/design/tokens';
+import { useColorScheme } from 'react-native';
+
+export interface ThemeColors extends TokenColors {
+  inputBorder: string;
+}
+
+interface Theme {
+  colors: ThemeColors;
+  isDark: boolean;
+}
+
+export const THEMES: Record<'light' | 'dark', Theme> = {
+  light: { colors: { ...THEME_COLORS.light, inputBorder: '#CDBFA6' }, isDark: false },
+  dark: { colors: { ...THEME_COLORS.dark, inputBorder: '#4C6886' }, isDark: true },
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
