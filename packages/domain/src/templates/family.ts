@@ -1,0 +1,40 @@
+import { createCoupon, createPrompt, createQuestion, createScratchCard, type Template } from './template';
+
+export const FAMILY_TEMPLATE: Template = {
+  leadingDoors: [
+    createScratchCard(
+      "I don't say it often enough, so I'm going to say it a little every day. Starting now: I love you.",
+    ),
+    createPrompt('photo', 'Add the oldest family photo on your phone. Say what you see in it now.'),
+    createCoupon('Dinner, cooked by me', 'You choose the dish and put your feet up. Washing-up included.'),
+    createQuestion('What is your happiest memory of us all in one room?'),
+    createPrompt('photo', 'Add a photo of home, or of somewhere that felt like it.'),
+    createScratchCard('Some of the best things about me, I picked up from you.'),
+    createPrompt('voice', 'Thank them for something they did long ago and may have forgotten.'),
+    createCoupon('A long walk together', 'Your route, your pace, and a stop for something to eat.'),
+    createPrompt('photo', 'Add a photo from a family trip. Mention what went wrong.'),
+    createQuestion("Which family recipe must never be lost, and what's the secret to it?"),
+    createPrompt('song', "Pick a song that sounds like your family's kitchen or car."),
+    createScratchCard('I notice the little things you do for everyone. Every one of them counts.'),
+    createPrompt('photo', 'Add a photo of them laughing.'),
+    createCoupon('One job off your list', 'The one that has been there for months. Hand it over.'),
+    createQuestion("What's a story about you that I've never heard?"),
+    createPrompt('handwriting', 'Write down a saying that only your family would understand.'),
+    createPrompt('photo', 'Add a photo from a birthday, a wedding or another big day.'),
+    createCoupon('An afternoon with the old photos', "I'll make the tea. You tell me who everyone is."),
+    createScratchCard('Wherever I am, hearing your voice feels like coming home.'),
+    createPrompt('clue', 'Tuck a small gift somewhere they look every day, and write a hint.'),
+    createPrompt('photo', 'Add a recent photo of your own life that they would like to have.'),
+    createQuestion('Which of our traditions would you keep forever, and which may quietly retire?'),
+    createCoupon('Game night, your rules', "I'll lose gracefully, or at least quietly."),
+    createPrompt('photo', 'Add a photo that shows a family resemblance.'),
+    createScratchCard("I'm proud of you. I thought you should have that in writing."),
+    createPrompt('invite', 'Invite them to a meal, and name the day.'),
+    createQuestion('What would a perfect day together look like, from breakfast on?'),
+    createPrompt('photo', 'Add a photo of something they gave you, made you or taught you.'),
+    createCoupon('A proper phone call', "No rushing, no doing other things. I'll ring you."),
+  ],
+  lastDoor: createScratchCard(
+    "Here we are at the last door. I didn't get to choose my family, and I could not have chosen better. I love you, always.",
+  ),
+};

@@ -1,0 +1,41 @@
+import { createCoupon, createPrompt, createQuestion, createScratchCard, type Template } from './template';
+
+export const FRIEND_TEMPLATE: Template = {
+  leadingDoors: [
+    createScratchCard("Yes, I made you a whole calendar. Try to act surprised that I'm this thoughtful."),
+    createPrompt('photo', 'Add the oldest photo of you two. Apologize for the haircuts.'),
+    createCoupon('Coffee, on me', 'The large one, with the silly extras, and something from the cake shelf.'),
+    createQuestion('What was your honest first impression of me?'),
+    createPrompt('photo', 'Add a photo from a night you still talk about.'),
+    createScratchCard('Official notice: you are funnier than everyone else I know. Do not tell them.'),
+    createPrompt('song', 'Pick the song you would both shout along to in a car.'),
+    createCoupon('One uninterrupted rant', 'Thirty minutes, any subject. I will agree with everything.'),
+    createPrompt('photo', 'Add the least flattering photo you can get away with.'),
+    createQuestion("We're opening a shop together. What does it sell, and why does it close?"),
+    createPrompt('voice', 'Retell your best story together. Do the voices.'),
+    createScratchCard("If you ever doubt yourself, borrow my opinion of you. It's very high."),
+    createPrompt('photo', 'Add a photo of something you ate together and still think about.'),
+    createCoupon('An emergency exit', "Text me from any bad party. I'll call with a convincing crisis."),
+    createQuestion('Which of our stories will you still be telling at eighty?'),
+    createPrompt('handwriting', 'Draw their portrait in thirty seconds. Sign it proudly.'),
+    createPrompt('photo', 'Add a photo of them looking brilliant. Be sincere for once.'),
+    createCoupon(
+      'A plus-one, no questions',
+      "Wedding, work party or furniture shop. I'll be there and I'll be nice.",
+    ),
+    createScratchCard("You make boring errands feel like plans. That's a rare talent."),
+    createPrompt('invite', 'Pick a place and a date for the catch-up you keep postponing.'),
+    createPrompt('photo', 'Add a photo that needs explaining to anyone but them.'),
+    createQuestion("What's one thing you'd try this year if I promised to do it with you?"),
+    createCoupon('Your film, my snacks', "Even the one you've seen nine times. Quoting along is allowed."),
+    createPrompt('photo', 'Add a photo from the last time you were together.'),
+    createScratchCard("You can call me at 3 a.m. I'll be confused, but I'll pick up."),
+    createPrompt('clue', "Leave a small present where they'll pass it, and give them one hint."),
+    createQuestion('What are you proud of lately that nobody has made enough fuss about?'),
+    createPrompt('photo', 'Add a group photo, and say what it would be missing without them.'),
+    createCoupon('Heavy lifting', 'One sofa, wardrobe or difficult message, carried together.'),
+  ],
+  lastDoor: createScratchCard(
+    "Last door, so no jokes: my life is better because you're in it. Thank you for being my friend. You're stuck with me.",
+  ),
+};
