@@ -1,0 +1,6 @@
+import { useRuntime } from '../runtime-context';
+import type { Services } from './services';
+
+export function useServices(): Services {
+  return useRuntime().services;
+}

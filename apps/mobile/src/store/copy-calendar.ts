@@ -1,0 +1,38 @@
+import { ApiError } from '../api/api-error';
+import { type DoorDraft, getMediaIds } from './door-draft';
+import type { LocalCalendar, LocalDoor, LocalMedia } from './local-calendar';
+
+/** Copies the doors and cover of `source` into `target`. The media gets new ids and shares its files. */
+export function copyCalendarContent(
+  source: LocalCalendar,
+  target: LocalCalendar,
+  createId: () => string,
+): LocalCalendar {
+  const media: Record<string, LocalMedia> = {};
+
+  function copyMedia(mediaId: string): string {
+    const original = source.media[mediaId];
+    if (!original?.fileName) throw new ApiError('MEDIA_NOT_DOWNLOADED', `media ${mediaId} has no local file`);
+    const id = createId();
+    media[id] = { ...original, id, isUploaded: false };
+    return id;
+  }
+
+  function copyDraft(draft: DoorDraft | null): DoorDraft | null {
+    return draft && 'mediaIds' in draft ? { ...draft, mediaIds: getMediaIds(draft).map(copyMedia) } : draft;
+  }
+
+  function copyDoor({ draft, prompt }: LocalDoor): LocalDoor {
+    return { id: createId(), draft: copyDraft(draft), prompt, retainedDraft: null, isDirty: draft !== null };
+  }
+
+  const doors = source.doors.map(copyDoor);
+  const coverMediaId = source.coverMediaId && copyMedia(source.coverMediaId);
+  return {
+    ...target,
+    doors,
+    media,
+    coverMediaId,
+    dirty: { ...target.dirty, coverMediaId: coverMediaId !== null },
+  };
+}
