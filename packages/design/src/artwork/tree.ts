@@ -1,5 +1,6 @@
 import type { Scene } from '@advent/domain/options';
 import { getCyclicItem } from '../cyclic-item';
+import { createRandom } from '../random';
 import { drawGarland, drawLantern, drawPennant } from './garland';
 import { drawBulb, drawGlow, drawStar, GLOW_DEFINITION } from './shapes';
 import { repeatMarkup, wrapSvg } from './svg';
@@ -29,17 +30,34 @@ function drawFirTier(tier: number): string {
     <path d="${outline}" fill="${getCyclicItem(FOLIAGE_COLORS, tier)}"/>`;
 }
 
-// Rows of round leaf clusters cover the same area as the fir, so door positions suit both trees.
-function drawLeafTier(tier: number): string {
-  const clusterCount = getCyclicItem([5, 5, 4, 4, 3, 2], tier);
-  const halfSpan = getCyclicItem([128, 138, 126, 104, 72, 30], tier);
-  const y = 462 - tier * 70;
-  const clusters = repeatMarkup(clusterCount, (index) => {
-    const ratio = index / (clusterCount - 1);
-    return `<circle cx="${CENTER_X - halfSpan + ratio * halfSpan * 2}" cy="${y - Math.sin(ratio * Math.PI) * 8}" r="54"/>`;
+function drawLeafCluster(x: number, y: number, fill: string, random: () => number): string {
+  const radius = Math.round(38 + random() * 9);
+  const leaves = repeatMarkup(3, (index) => {
+    const angle = Math.round(index * 120 + random() * 70);
+    return `<path d="M12 8q10 -7 17 3q-10 6 -17 -3Z" transform="rotate(${angle})"/>`;
   });
-  return `<g transform="translate(0 6)" fill="#04140F" opacity="0.25">${clusters}</g>
-    <g fill="${getCyclicItem(FOLIAGE_COLORS, tier)}">${clusters}</g>`;
+  return `<g transform="translate(${x} ${y})">
+    <circle cy="4" r="${radius}" fill="#04140F" opacity="0.28"/><circle r="${radius}" fill="${fill}"/>
+    <g fill="#7CC49A" opacity="0.2">${leaves}</g>
+  </g>`;
+}
+
+// The clusters cover the whole area of the fir, so the same door positions suit both trees.
+function drawLeafTier(tier: number): string {
+  const random = createRandom(tier + 3);
+  const clusterCount = getCyclicItem([6, 7, 6, 6, 4, 3], tier);
+  const halfSpan = getCyclicItem([122, 146, 144, 124, 92, 48], tier);
+  return repeatMarkup(clusterCount, (index) => {
+    const ratio = index / (clusterCount - 1);
+    const x = Math.round(CENTER_X - halfSpan + ratio * halfSpan * 2);
+    const y = Math.round(462 - tier * 67 + (10 - tier * 6) * Math.sin(ratio * Math.PI) + random() * 10);
+    return drawLeafCluster(x, y, getCyclicItem(FOLIAGE_COLORS, Math.min(5, tier + (index % 2))), random);
+  });
+}
+
+function drawLeafCrown(scene: Scene): string {
+  const backdrop = '<path d="M195 90L320 240L350 400L310 480H80L40 400L70 240Z" fill="#0F3B31"/>';
+  return backdrop + repeatMarkup(6, drawLeafTier) + repeatMarkup(6, (tier) => drawLeafGarland(scene, tier));
 }
 
 function drawFirLights(tier: number): string {
@@ -53,7 +71,7 @@ function drawFirLights(tier: number): string {
 }
 
 function drawLeafGarland(scene: Scene, tier: number): string {
-  const halfWidth = getCyclicItem([158, 178, 166, 144, 112, 70], tier);
+  const halfWidth = getCyclicItem([146, 178, 176, 156, 124, 80], tier);
   const y = 500 - tier * TIER_HEIGHT;
   const cord = { start: [CENTER_X - halfWidth, y], end: [CENTER_X + halfWidth, y], sag: 10 } as const;
   const lanterns =
@@ -66,9 +84,7 @@ function drawLeafGarland(scene: Scene, tier: number): string {
 export function drawTree(scene: Scene): string {
   const [farGround, nearGround] = TREE_GROUND_COLORS[scene];
   const crown =
-    scene === 'winter'
-      ? repeatMarkup(6, drawFirTier) + repeatMarkup(6, drawFirLights)
-      : repeatMarkup(6, drawLeafTier) + repeatMarkup(6, (tier) => drawLeafGarland(scene, tier));
+    scene === 'winter' ? repeatMarkup(6, drawFirTier) + repeatMarkup(6, drawFirLights) : drawLeafCrown(scene);
   return wrapSvg(
     '0 0 390 620',
     `${GLOW_DEFINITION}

@@ -6,7 +6,7 @@ export const LONG_DISTANCE_TEMPLATE: Template = {
     createPrompt('photo', 'Add a photo of the view from your window right now.'),
     createCoupon('Dinner for two, in two kitchens', 'Same recipe, same time, cameras on. You pick the dish.'),
     createQuestion("What's the first thing you want to do when we're in the same place?"),
-    createPrompt('photo', 'Add a photo from the last time you were together.'),
+    createPrompt('photo', 'Add a photo from your last visit, and say which minute you would replay.'),
     createPrompt('voice', 'Say good morning, exactly as you would if you were there.'),
     createScratchCard(
       "I save up small things to tell you all day long. You're in more of my day than you know.",
