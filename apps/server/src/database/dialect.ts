@@ -1,0 +1,77 @@
+// The only module that distinguishes SQLite from PostgreSQL.
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+import type { Config } from '../config';
+
+const POSTGRES_CONNECTION_TIMEOUT_MS = 5000;
+const POSTGRES_QUERY_TIMEOUT_MS = 15_000;
+const MAX_CACHED_STATEMENT_COUNT = 500;
+
+const DISK_FULL_CODE_PATTERN = /^(SQLITE_FULL|53100)$/;
+// Socket errors, SQLite lock and I/O errors, and PostgreSQL's connection, shutdown and deadlock codes.
+const OUTAGE_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR|CANTOPEN).*|08...|57P0.|53300|40P01)$/;
+// pg reports these failures without a code.
+const OUTAGE_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
+
+export function getSqlitePath(dataDirectory: string): string {
+  return path.join(dataDirectory, 'calendars.sqlite');
+}
+
+function createSqliteDialect(dataDirectory: string): Dialect {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(getSqlitePath(dataDirectory));
+  for (const pragma of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON']) {
+    connection.pragma(pragma);
+  }
+  const statements = new Map<string, Sqlite.Statement>();
+
+  function prepareCachedStatement(sql: string): Sqlite.Statement {
+    if (statements.size > MAX_CACHED_STATEMENT_COUNT) statements.clear();
+    const statement = statements.get(sql) ?? connection.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
+  return new SqliteDialect({
+    database: {
+      prepare: prepareCachedStatement,
+      close: () => connection.close(),
+      get inTransaction() {
+        return connection.inTransaction;
+      },
+    },
+  });
+}
+
+function createPostgresDialect(connectionString: string): Dialect {
+  // Every bigint is an epoch time or a count, so it is a safe integer.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: POSTGRES_CONNECTION_TIMEOUT_MS,
+    query_timeout: POSTGRES_QUERY_TIMEOUT_MS,
+  });
+  // An `error` event without a listener ends the process. The next query reports the outage.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return new PostgresDialect({ pool });
+}
+
+export function createDialect(config: Pick<Config, 'databaseUrl' | 'dataDirectory'>): Dialect {
+  return config.databaseUrl
+    ? createPostgresDialect(config.databaseUrl)
+    : createSqliteDialect(config.dataDirectory);
+}
+
+export function isDatabaseFull(error: Error & { code?: string }): boolean {
+  return DISK_FULL_CODE_PATTERN.test(error.code ?? '');
+}
+
+export function isDatabaseOutage(error: Error & { code?: string }): boolean {
+  return OUTAGE_CODE_PATTERN.test(error.code ?? '') || OUTAGE_MESSAGE_PATTERN.test(error.message);
+}

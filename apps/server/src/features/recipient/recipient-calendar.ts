@@ -1,0 +1,107 @@
+import type { DoorStyle } from '@advent/domain/schemas/door';
+import type { Media } from '@advent/domain/schemas/media';
+import type {
+  OpenedDoor,
+  RecipientCalendar,
+  RecipientDoor,
+  RecipientResponse,
+} from '@advent/domain/schemas/recipient';
+import type { AppContext } from '../../app-context';
+import { formatInstant, formatOptionalInstant } from '../../clock';
+import type { CalendarRow, Database, DoorRow, MediaRow } from '../../database/tables';
+import { parseDoorContent } from '../doors/door-content';
+import { listDoors } from '../doors/door-queries';
+import { getActivePauseEnd } from '../gate/gate-pause';
+import { describeMedia } from '../media/describe-media';
+import { listMedia } from '../media/media-queries';
+import { isDoorVisible } from './door-visibility';
+import { isGateClosed, resolveLink, type RecipientAccess, type SharedRequest } from './recipient-access';
+
+function selectMedia(access: RecipientAccess, calendarMedia: MediaRow[], mediaId: string | null): Media[] {
+  return calendarMedia
+    .filter((media) => media.id === mediaId)
+    .map((media) => describeMedia(media, `/api/shared/${access.token}/media`));
+}
+
+function describeClosedDoor(door: DoorRow): RecipientDoor {
+  return {
+    index: door.doorIndex,
+    unlockAt: formatInstant(door.unlockAt),
+    doorStyle: door.doorStyle === null ? undefined : (JSON.parse(door.doorStyle) as DoorStyle),
+  };
+}
+
+export function describeOpenedDoor(
+  access: RecipientAccess,
+  door: DoorRow,
+  calendarMedia: MediaRow[],
+): OpenedDoor {
+  const content = parseDoorContent(door);
+  return {
+    index: door.doorIndex,
+    unlockAt: formatInstant(door.unlockAt),
+    doorStyle: content?.doorStyle,
+    openedAt: formatOptionalInstant(door.openedAt),
+    content,
+    media: selectMedia(access, calendarMedia, door.mediaId),
+    eventAt: formatOptionalInstant(door.eventAt),
+    reaction: door.reaction,
+    reply: door.reply,
+    revealedAt: formatOptionalInstant(door.revealedAt),
+    redeemedAt: formatOptionalInstant(door.redeemedAt),
+  };
+}
+
+function getKeepStatus(calendar: CalendarRow): RecipientCalendar['keepStatus'] {
+  if (calendar.keepCodeHash !== null) return 'kept';
+  return calendar.recipientKeepAllowed === 1 ? 'allowed' : 'unavailable';
+}
+
+export async function loadRecipientCalendar(
+  database: Database,
+  access: RecipientAccess,
+): Promise<RecipientCalendar> {
+  const { calendar } = access;
+  const doors = await listDoors(database, calendar.id);
+  const hasVisibleMedia =
+    calendar.coverMediaId !== null ||
+    doors.some((door) => door.mediaId !== null && isDoorVisible(access, door));
+  const calendarMedia = hasVisibleMedia ? await listMedia(database, calendar.id) : [];
+  return {
+    access: 'granted',
+    viewer: access.viewer,
+    serverNow: formatInstant(access.now),
+    title: calendar.title,
+    recipientName: calendar.recipientName,
+    length: calendar.length,
+    style: calendar.style,
+    cardColor: calendar.cardColor,
+    scene: calendar.scene,
+    timeZone: calendar.timeZone,
+    layoutSeed: calendar.layoutSeed,
+    cover: selectMedia(access, calendarMedia, calendar.coverMediaId)[0] ?? null,
+    purgeAt: formatOptionalInstant(calendar.purgeAt),
+    keepStatus: access.viewer === 'recipient' ? getKeepStatus(calendar) : 'unavailable',
+    doors: doors.map((door) =>
+      isDoorVisible(access, door)
+        ? describeOpenedDoor(access, door, calendarMedia)
+        : describeClosedDoor(door),
+    ),
+  };
+}
+
+/** Returns only the question until the browser has passed the gate. */
+export async function loadRecipientResponse(
+  context: AppContext,
+  request: SharedRequest,
+): Promise<RecipientResponse> {
+  const access = await resolveLink(context, request.params.shareToken);
+  if (!isGateClosed(context, request, access)) return loadRecipientCalendar(context.database, access);
+  const { calendar, now } = access;
+  return {
+    access: 'gated',
+    serverNow: formatInstant(now),
+    question: calendar.secretQuestion ?? '',
+    pausedUntil: formatOptionalInstant(getActivePauseEnd(calendar, now)),
+  };
+}
