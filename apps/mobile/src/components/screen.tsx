@@ -15,6 +15,7 @@ interface ScreenProps {
   /** Pass false when a child scrolls or handles gestures itself. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  footerStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function Screen({
   footer,
   isScrollable = true,
   contentStyle,
+  footerStyle,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -56,7 +58,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            style={[styles.footer, { paddingBottom: insets.bottom + FOOTER_PADDING }]}
+            style={[styles.footer, { paddingBottom: insets.bottom + FOOTER_PADDING }, footerStyle]}
             onLayout={(event) => {
               setFooterHeight(event.nativeEvent.layout.height);
             }}

@@ -1,0 +1,1 @@
+export { MissingCalendar as default } from '../components/missing-calendar';
