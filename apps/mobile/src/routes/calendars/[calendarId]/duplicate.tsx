@@ -1,0 +1,1 @@
+export { DuplicateScreen as default } from '../../../features/new-calendar/duplicate-screen';

@@ -1,0 +1,1 @@
+export { SecretQuestionScreen as default } from '../../../features/secret-question/secret-question-screen';

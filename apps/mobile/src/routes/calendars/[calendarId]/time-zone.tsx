@@ -1,0 +1,1 @@
+export { TimeZoneScreen as default } from '../../../features/schedule/time-zone-screen';

@@ -1,0 +1,1 @@
+export { NewCalendarScreen as default } from '../features/new-calendar/new-calendar-screen';
