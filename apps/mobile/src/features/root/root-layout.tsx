@@ -8,8 +8,33 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { FONT_ASSETS } from '../../theme/fonts';
 import { useTheme } from '../../theme/use-theme';
+import { usePurchaseReplay } from '../checkout/use-purchase-replay';
+import { DrawingRecovery } from '../handwriting/drawing-recovery';
+import { useNotifications } from '../notifications/use-notifications';
 
-/** `ExpoRoot` supplies the safe-area provider. */
+/** Mounts after the fonts, because a tapped notification navigates from an effect and needs the stack. */
+function RootStack(): ReactElement {
+  usePurchaseReplay();
+  useNotifications();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Screen
+        name="calendars/[calendarId]/schedule"
+        options={{
+          presentation: 'formSheet',
+          sheetAllowedDetents: [0.9],
+          sheetGrabberVisible: true,
+          sheetCornerRadius: 30,
+        }}
+      />
+      {/* A card pushed from a sheet would open behind it on iOS. */}
+      <Stack.Screen name="calendars/[calendarId]/time-zone" options={{ presentation: 'fullScreenModal' }} />
+    </Stack>
+  );
+}
+
+/** `AppProviders` supplies the safe-area provider. */
 export function RootLayout(): ReactElement | null {
   const { colors, isDark } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -28,23 +53,8 @@ export function RootLayout(): ReactElement | null {
       <KeyboardProvider>
         <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            <Stack.Screen
-              name="calendars/[calendarId]/schedule"
-              options={{
-                presentation: 'formSheet',
-                sheetAllowedDetents: [0.9],
-                sheetGrabberVisible: true,
-                sheetCornerRadius: 30,
-              }}
-            />
-            {/* A card pushed from a sheet would open behind it on iOS. */}
-            <Stack.Screen
-              name="calendars/[calendarId]/time-zone"
-              options={{ presentation: 'fullScreenModal' }}
-            />
-          </Stack>
+          <RootStack />
+          <DrawingRecovery />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
