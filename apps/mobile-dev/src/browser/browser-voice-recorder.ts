@@ -1,0 +1,26 @@
+import { MAX_VOICE_SECONDS } from '@advent/domain/limits';
+import type { VoiceRecorder } from '@advent/mobile/src/services/voice-recorder';
+import { Asset } from 'expo-asset';
+import { isPermissionDenied } from './browser-permissions';
+
+const PROGRESS_INTERVAL_MS = 100;
+const FIXTURE_DURATION_SEC = 8;
+const FIXTURE_MODULE = require('../../../server/dev/fixtures/voice-note.m4a') as number;
+
+/** Browsers record WebM, which the server rejects, so every recording yields the same AAC fixture. */
+export const browserVoiceRecorder: VoiceRecorder = {
+  requestPermission: () => Promise.resolve(!isPermissionDenied('microphone')),
+
+  recordVoice: (stopSignal, onProgress) =>
+    new Promise((resolve) => {
+      let durationMs = 0;
+      const progressTimer = setInterval(() => {
+        durationMs += PROGRESS_INTERVAL_MS;
+        onProgress({ durationMs, level: Math.random() });
+        if (!stopSignal.aborted && durationMs < MAX_VOICE_SECONDS * 1000) return;
+        clearInterval(progressTimer);
+        const { uri } = Asset.fromModule(FIXTURE_MODULE);
+        resolve({ uri, durationSec: FIXTURE_DURATION_SEC, isInterrupted: false });
+      }, PROGRESS_INTERVAL_MS);
+    }),
+};

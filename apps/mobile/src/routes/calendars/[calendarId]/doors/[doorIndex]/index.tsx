@@ -1,0 +1,1 @@
+export { DoorEditorScreen as default } from '../../../../../features/door-editor/door-editor-screen';
