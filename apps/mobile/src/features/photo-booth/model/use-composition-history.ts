@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react';
+import { areCompositionsEqual, type Composition, EMPTY_COMPOSITION } from './composition';
+
+/** Consecutive edits with the same `mergeKey` are undone as one. */
+export type EditComposition = (update: (composition: Composition) => Composition, mergeKey?: string) => void;
+
+interface History {
+  composition: Composition;
+  undoStack: Composition[];
+  mergeKey?: string;
+}
+
+export interface CompositionHistory {
+  composition: Composition;
+  hasEdits: boolean;
+  editComposition: EditComposition;
+  undoEdit: () => void;
+  /** Starts from `composition` with nothing to undo. */
+  resetComposition: (composition: Composition) => void;
+}
+
+export function useCompositionHistory(): CompositionHistory {
+  const [history, setHistory] = useState<History>({ composition: EMPTY_COMPOSITION, undoStack: [] });
+
+  const editComposition = useCallback<EditComposition>((update, mergeKey) => {
+    setHistory((previous) => {
+      const composition = update(previous.composition);
+      if (areCompositionsEqual(composition, previous.composition)) return previous;
+      const isMerged = mergeKey !== undefined && mergeKey === previous.mergeKey;
+      const undoStack = isMerged ? previous.undoStack : [...previous.undoStack, previous.composition];
+      return { composition, undoStack, mergeKey };
+    });
+  }, []);
+
+  const resetComposition = useCallback((composition: Composition) => {
+    setHistory({ composition, undoStack: [] });
+  }, []);
+
+  function undoEdit(): void {
+    setHistory(({ composition, undoStack }) => ({
+      composition: undoStack.at(-1) ?? composition,
+      undoStack: undoStack.slice(0, -1),
+    }));
+  }
+
+  const hasEdits = history.undoStack.length > 0;
+  return { composition: history.composition, hasEdits, editComposition, undoEdit, resetComposition };
+}

@@ -1,0 +1,1 @@
+export { PhotoBoothScreen as default } from '../../../../../features/photo-booth/photo-booth-screen';
