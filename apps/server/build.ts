@@ -5,7 +5,7 @@ import packageJson from './package.json';
 const externalPackages = Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@advent/'));
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/operator.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

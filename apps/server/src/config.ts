@@ -16,6 +16,8 @@ const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres: URL' }).optional(),
   PAGE_DIRECTORY: z.string().default(BUILT_PAGE_DIRECTORY),
   CHROMIUM_PATH: z.string().optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.email().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   RATE_LIMIT_PER_ADDRESS: positiveIntegerSchema.default(60_000),
   RATE_LIMIT_PER_CLIENT: positiveIntegerSchema.default(1200),
@@ -32,6 +34,7 @@ export interface Config {
   databaseUrl: string | undefined;
   pageDirectory: string;
   chromiumPath: string | undefined;
+  operatorContact: { name: string | undefined; email: string | undefined };
   logLevel: string;
   limits: {
     requestsPerAddress: number;
@@ -56,6 +59,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databaseUrl: variables.DATABASE_URL,
     pageDirectory: path.resolve(variables.PAGE_DIRECTORY),
     chromiumPath: variables.CHROMIUM_PATH,
+    operatorContact: { name: variables.OPERATOR_NAME, email: variables.OPERATOR_EMAIL },
     logLevel: variables.LOG_LEVEL,
     limits: {
       requestsPerAddress: variables.RATE_LIMIT_PER_ADDRESS,

@@ -2,12 +2,14 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
+import type { Database } from './tables';
 
 const POSTGRES_CONNECTION_TIMEOUT_MS = 5000;
 const POSTGRES_QUERY_TIMEOUT_MS = 15_000;
+const SQLITE_BUSY_TIMEOUT_MS = 5000;
 const MAX_CACHED_STATEMENT_COUNT = 500;
 
 const DISK_FULL_CODE_PATTERN = /^(SQLITE_FULL|53100)$/;
@@ -24,7 +26,7 @@ export function getSqlitePath(dataDirectory: string): string {
 
 function createSqliteDialect(dataDirectory: string): Dialect {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const connection = new Sqlite(getSqlitePath(dataDirectory));
+  const connection = new Sqlite(getSqlitePath(dataDirectory), { timeout: SQLITE_BUSY_TIMEOUT_MS });
   for (const pragma of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON']) {
     connection.pragma(pragma);
   }
@@ -66,6 +68,26 @@ export function createDialect(config: Pick<Config, 'databaseUrl' | 'dataDirector
   return config.databaseUrl
     ? createPostgresDialect(config.databaseUrl)
     : createSqliteDialect(config.dataDirectory);
+}
+
+/** `secure_delete` overwrites the database file only; SQLite's log retains old pages until this runs. */
+export async function truncateWriteAheadLog({
+  config,
+  database,
+}: {
+  config: Config;
+  database: Database;
+}): Promise<void> {
+  if (config.databaseUrl) return;
+  await database.connection().execute(async (connection) => {
+    // Waiting for a backup's read would block the event loop. The next purge truncates instead.
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    try {
+      await sql`pragma wal_checkpoint(truncate)`.execute(connection);
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(SQLITE_BUSY_TIMEOUT_MS)}`.execute(connection);
+    }
+  });
 }
 
 export function isDatabaseFull(error: Error & { code?: string }): boolean {

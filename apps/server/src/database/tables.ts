@@ -1,6 +1,7 @@
-import type { MediaKind, ReactionEmoji } from '@advent/domain/options';
+import type { MediaKind, Product, ReactionEmoji } from '@advent/domain/options';
 import type { ActivityEntry } from '@advent/domain/schemas/activity';
 import type { CalendarSettings } from '@advent/domain/schemas/calendar';
+import type { StoreTransaction } from '@advent/domain/schemas/purchase';
 import type { Generated, Kysely, Selectable } from 'kysely';
 
 // Instants are epoch milliseconds and booleans are 0 or 1, so both dialects store them alike.
@@ -99,6 +100,31 @@ interface SecretTable {
   value: string;
 }
 
+/** The ledger: one row for each verified store transaction. It outlives calendars and owners. */
+interface PurchaseTable extends StoreTransaction {
+  product: Product;
+  ownerId: string;
+  /** The account token that the store holds for the transaction. */
+  intendedCalendarId: string;
+  /** The calendar that received the product; null for a credit. */
+  calendarId: string | null;
+  purchasedAt: number;
+  acknowledgedAt: number | null;
+  refundedAt: number | null;
+}
+
+interface ReportTable {
+  calendarId: string;
+  reason: string;
+  createdAt: number;
+}
+
+/** A calendar whose directory may hold files of deleted rows. */
+interface FileCleanupTable {
+  calendarId: string;
+  requestedAt: number;
+}
+
 export interface Tables {
   owners: OwnerTable;
   calendars: CalendarTable;
@@ -108,6 +134,9 @@ export interface Tables {
   appliedRequests: AppliedRequestTable;
   tombstones: TombstoneTable;
   secrets: SecretTable;
+  purchases: PurchaseTable;
+  reports: ReportTable;
+  fileCleanups: FileCleanupTable;
 }
 
 /** A connection pool or a transaction. */
@@ -115,3 +144,5 @@ export type Database = Kysely<Tables>;
 export type CalendarRow = Selectable<CalendarTable>;
 export type DoorRow = Selectable<DoorTable>;
 export type MediaRow = Selectable<MediaTable>;
+export type PurchaseRow = Selectable<PurchaseTable>;
+export type ReportRow = Selectable<ReportTable>;

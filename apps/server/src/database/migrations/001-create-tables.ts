@@ -116,7 +116,44 @@ async function createEventTable(schema: Schema): Promise<void> {
   await schema.createIndex('eventsByCalendar').on('events').column('calendarId').execute();
 }
 
+async function createPurchaseTable(schema: Schema): Promise<void> {
+  await schema
+    .createTable('purchases')
+    .addColumn('platform', 'text', requireValue)
+    .addColumn('transactionId', 'text', requireValue)
+    .addColumn('product', 'text', requireValue)
+    .addColumn('ownerId', 'text', requireValue)
+    .addColumn('intendedCalendarId', 'text', requireValue)
+    .addColumn('calendarId', 'text')
+    .addColumn('purchasedAt', 'bigint', requireValue)
+    .addColumn('acknowledgedAt', 'bigint')
+    .addColumn('refundedAt', 'bigint')
+    .addPrimaryKeyConstraint('purchasesPrimaryKey', ['platform', 'transactionId'])
+    .execute();
+  await schema.createIndex('purchasesByOwner').on('purchases').column('ownerId').execute();
+  await schema
+    .createIndex('purchasesByAcknowledgementTime')
+    .on('purchases')
+    .column('acknowledgedAt')
+    .execute();
+}
+
+async function createReportTable(schema: Schema): Promise<void> {
+  await schema
+    .createTable('reports')
+    .addColumn('calendarId', 'text', referenceCalendar)
+    .addColumn('reason', 'text', requireValue)
+    .addColumn('createdAt', 'bigint', requireValue)
+    .execute();
+  await schema.createIndex('reportsByCalendar').on('reports').column('calendarId').execute();
+}
+
 async function createBookkeepingTables(schema: Schema): Promise<void> {
+  await schema
+    .createTable('fileCleanups')
+    .addColumn('calendarId', 'text', (column) => column.primaryKey())
+    .addColumn('requestedAt', 'bigint', requireValue)
+    .execute();
   await schema
     .createTable('appliedRequests')
     .addColumn('calendarId', 'text', referenceCalendar)
@@ -142,6 +179,8 @@ export const createTablesMigration: Migration = {
     await createDoorTable(schema);
     await createMediaTable(schema);
     await createEventTable(schema);
+    await createPurchaseTable(schema);
+    await createReportTable(schema);
     await createBookkeepingTables(schema);
   },
 };

@@ -13,7 +13,7 @@ import {
 
 const ABANDONED_UPLOAD_AGE_MS = HOUR_MS;
 
-async function flushToDisk(filePath: string): Promise<void> {
+export async function flushToDisk(filePath: string): Promise<void> {
   const handle = await open(filePath, 'r');
   try {
     await handle.sync();

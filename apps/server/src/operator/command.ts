@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import type { Clock } from '../clock';
+import type { Config } from '../config';
+import { getSqlitePath } from '../database/dialect';
+import { openDatabase } from '../database/open-database';
+import type { StorageContext } from '../features/retention/file-cleanup';
+
+export interface CommandContext {
+  config: Config;
+  clock: Clock;
+  printLine: (line: string) => void;
+}
+
+export interface Command {
+  /** The name of the command's only argument, if it has one. */
+  argumentName?: string;
+  description: string;
+  execute(context: CommandContext, argument: string): Promise<void>;
+}
+
+/** Refuses to create a database, so that a wrong DATA_DIRECTORY does not look like an empty service. */
+export async function withStorage(
+  { config, clock }: CommandContext,
+  useStorage: (storage: StorageContext) => Promise<void>,
+): Promise<void> {
+  if (!config.databaseUrl && !existsSync(getSqlitePath(config.dataDirectory))) {
+    throw new Error(`DATA_DIRECTORY ${config.dataDirectory} has no database`);
+  }
+  const database = await openDatabase(config);
+  try {
+    await useStorage({ config, clock, database, logger: console });
+  } finally {
+    await database.destroy();
+  }
+}
