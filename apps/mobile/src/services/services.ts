@@ -1,8 +1,15 @@
 import type { ComponentType } from 'react';
+import type { AudioPlayer } from './audio-player';
+import type { BackgroundTask } from './background-task';
+import type { Billing } from './billing';
 import type { DateTimePickerProps, WebViewProps } from './control-props';
 import type { Dialogs } from './dialogs';
 import type { ImageEncoder, MediaFiles, PhotoPicker } from './media';
+import type { Notifications } from './notifications';
+import type { PlaceSearch } from './place-search';
+import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import type { VoiceRecorder } from './voice-recorder';
 
 /** A device condition. `subscribe` reports the current value and every change, and returns `unsubscribe`. */
 interface DeviceSignal {
@@ -25,7 +32,14 @@ export interface Services {
   mediaFiles: MediaFiles;
   imageEncoder: ImageEncoder;
   photoPicker: PhotoPicker;
+  voiceRecorder: VoiceRecorder;
+  audioPlayer: AudioPlayer;
+  placeSearch: PlaceSearch;
   dialogs: Dialogs;
+  billing: Billing;
+  notifications: Notifications;
+  backgroundTask: BackgroundTask;
+  sharing: Sharing;
   openSettings: () => Promise<void>;
   /** Overrides the color scheme of native controls. */
   setColorScheme: (scheme: 'light' | 'dark' | 'system') => void;

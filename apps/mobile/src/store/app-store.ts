@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiErrorCode } from '../api/api-error';
 import type { ServerStatus } from '../api/send-request';
-import type { LocalCalendar } from './local-calendar';
+import type { LocalCalendar, LocalMedia } from './local-calendar';
 import { DEFAULT_PREFERENCES, type Preferences } from './preferences';
 
 export interface PersistedState {
@@ -56,6 +56,20 @@ export function updateCalendar(
 ): void {
   const calendar = store.getState().calendars[calendarId];
   if (calendar) putCalendar(store, update(calendar));
+}
+
+export function updateMedia(
+  store: AppStore,
+  calendarId: string,
+  mediaId: string,
+  fields: Partial<LocalMedia>,
+): void {
+  updateCalendar(store, calendarId, (calendar) => {
+    const media = calendar.media[mediaId];
+    return media
+      ? { ...calendar, media: { ...calendar.media, [mediaId]: { ...media, ...fields } } }
+      : calendar;
+  });
 }
 
 export function removeCalendar(store: AppStore, calendarId: string): void {

@@ -12,8 +12,8 @@ import type { Services } from '../services/services';
 import { type AppStore, clearFailures, putCalendar, removeCalendar, updateCalendar } from './app-store';
 import { applySettings } from './calendar-edits';
 import { copyCalendarContent } from './copy-calendar';
-import { createLocalCalendar } from './create-local-calendar';
-import type { LocalCalendar } from './local-calendar';
+import { createLocalCalendar, refitTemplate } from './create-local-calendar';
+import { isSent, type LocalCalendar } from './local-calendar';
 import type { Preferences } from './preferences';
 
 export interface CalendarActions {
@@ -62,9 +62,11 @@ export function createCalendarActions(store: AppStore, { clock, createId }: Serv
       return calendar.id;
     },
     updateSettings(calendarId, changes) {
-      editField(calendarId, 'settings', (calendar) =>
-        applySettings(calendar, calendarSettingsSchema.parse({ ...calendar.settings, ...changes }), createId),
-      );
+      editField(calendarId, 'settings', (calendar) => {
+        const settings = calendarSettingsSchema.parse({ ...calendar.settings, ...changes });
+        const updated = applySettings(calendar, settings, createId);
+        return isSent(calendar) ? updated : refitTemplate(calendar, updated);
+      });
     },
     setSecret(calendarId, input) {
       const secret = input && secretQuestionRequestSchema.parse(input);

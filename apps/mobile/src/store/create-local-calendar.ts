@@ -1,5 +1,6 @@
 import type { CalendarSettings } from '@advent/domain/schemas/calendar';
 import { getTemplateDoors, type TemplateDoor } from '@advent/domain/templates/template-doors';
+import isEqual from 'fast-deep-equal';
 import { createDoorDraft } from './door-draft';
 import { createEmptyDoor, type LocalCalendar, type LocalDoor } from './local-calendar';
 
@@ -35,4 +36,18 @@ export function createLocalCalendar(
     ),
     hiddenDoors: [],
   };
+}
+
+/** Gives the unedited doors of a resized draft the template's doors, so that its last door stays last. */
+export function refitTemplate(previous: LocalCalendar, resized: LocalCalendar): LocalCalendar {
+  const { template, length } = resized.settings;
+  const previousTemplateDoors = getTemplateDoors(template, previous.settings.length);
+  const templateDoors = getTemplateDoors(template, length);
+  const doors = resized.doors.map((door, offset) => {
+    const previousDefault = createDoorFromTemplate(door.id, previousTemplateDoors[offset]);
+    const isUnedited = isEqual([door.draft, door.prompt], [previousDefault.draft, previousDefault.prompt]);
+    if (!isUnedited || isEqual(previousTemplateDoors[offset], templateDoors[offset])) return door;
+    return { ...createDoorFromTemplate(door.id, templateDoors[offset]), isDirty: true };
+  });
+  return { ...resized, doors };
 }

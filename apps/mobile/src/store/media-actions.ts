@@ -9,7 +9,7 @@ import { findPhotoSlotIndexes } from './selectors';
 export interface MediaActions {
   /** Stores the file and resolves with its media id. It is uploaded once a door or the cover uses it. */
   addMedia: (calendarId: string, source: MediaSource) => Promise<string>;
-  /** Puts one photo into each photo-prompt or empty door. An unreadable photo is skipped and counted. */
+  /** Puts one photo into each door without input. An unreadable photo is skipped and counted. */
   fillWithPhotos: (
     calendarId: string,
     rawUris: string[],

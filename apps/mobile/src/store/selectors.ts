@@ -52,12 +52,13 @@ export function summarizeDoors(calendar: LocalCalendar): DoorSummary[] {
   }));
 }
 
-/** Returns the doors without input: photo prompts first, then empty doors. */
+/** Returns the doors without input: photo prompts first, then empty doors, then the other prompts. */
 export function findPhotoSlotIndexes(calendar: LocalCalendar): number[] {
   const doors = summarizeDoors(calendar);
   return [
     ...doors.filter((door) => door.status === 'prompt' && door.type === 'photo'),
     ...doors.filter((door) => door.status === 'empty'),
+    ...doors.filter((door) => door.status === 'prompt' && door.type !== 'photo'),
   ].map((door) => door.index);
 }
 

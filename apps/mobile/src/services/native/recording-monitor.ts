@@ -43,7 +43,10 @@ export function monitorRecording(
     }
 
     const pollTimer = setInterval(() => {
-      if (!recorder.isRecording) return stopRecorder(true);
+      if (!recorder.isRecording) {
+        stopRecorder(true);
+        return;
+      }
       const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
       onProgress({ durationMs: durationMillis, level: convertDecibelsToLevel(metering) });
     }, POLL_INTERVAL_MS);

@@ -1,0 +1,18 @@
+import type { ImageEncoder } from '@advent/mobile/src/services/media';
+
+/** expo-image-manipulator's web build resizes in JavaScript, which takes seconds for one photo. */
+export const browserImageEncoder: ImageEncoder = {
+  async encodeImage(uri, maxSidePixels, format) {
+    const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+    const scale = Math.min(1, maxSidePixels / Math.max(bitmap.width, bitmap.height));
+    const width = Math.round(bitmap.width * scale);
+    const height = Math.round(bitmap.height * scale);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    return {
+      uri: URL.createObjectURL(await canvas.convertToBlob({ type: `image/${format}` })),
+      width,
+      height,
+    };
+  },
+};

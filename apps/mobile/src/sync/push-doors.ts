@@ -1,0 +1,112 @@
+import { getErrorCode, isTransientError } from '../api/api-error';
+import { type AppState, recordFailure, updateCalendar } from '../store/app-store';
+import { exchangeDoors } from '../store/calendar-edits';
+import { getDoorContent, getMediaIds } from '../store/door-draft';
+import { isSent, type LocalCalendar, type LocalDoor } from '../store/local-calendar';
+import { isCalendarGoneError } from './handle-rejection';
+import { areMediaUploaded, requeueUnknownMedia } from './media-readiness';
+import { addServerMedia, adoptServerContent, storeServerAnswer } from './merge-calendar';
+import { getCalendar, type SyncContext } from './sync-context';
+
+/** A sent calendar's door waits while its form is open, so the recipient never sees it half-written. */
+export function isDoorDue(state: AppState, calendar: LocalCalendar, door: LocalDoor): boolean {
+  return door.isDirty && !(isSent(calendar) && state.openFormCounts[door.id]);
+}
+
+/** Selects by id, because a swap during the request changes the door's index. */
+function mapDoor(
+  calendar: LocalCalendar,
+  doorId: string,
+  update: (door: LocalDoor) => LocalDoor,
+): LocalCalendar {
+  return { ...calendar, doors: calendar.doors.map((door) => (door.id === doorId ? update(door) : door)) };
+}
+
+export async function pushSwaps(context: SyncContext, calendarId: string): Promise<void> {
+  const { api, store } = context;
+  for (;;) {
+    const { pendingSwaps, dirty } = getCalendar(context, calendarId) ?? {};
+    const swap = pendingSwaps?.[0];
+    if (!swap || dirty?.settings) return;
+    try {
+      const server = await api.swapDoors(calendarId, swap);
+      updateCalendar(store, calendarId, (calendar) =>
+        storeServerAnswer(
+          { ...calendar, pendingSwaps: calendar.pendingSwaps.filter((item) => item !== swap) },
+          server,
+        ),
+      );
+    } catch (error) {
+      if (getErrorCode(error) !== 'DOOR_ALREADY_OPENED') throw error;
+      const server = await api.getCalendar(calendarId);
+      // The later swaps were chosen with the refused one in effect, so they are undone too.
+      updateCalendar(store, calendarId, (calendar) => ({
+        ...calendar,
+        server,
+        doors: calendar.pendingSwaps.reduceRight((doors, item) => exchangeDoors(doors, item), calendar.doors),
+        pendingSwaps: [],
+        revertReason: 'DOOR_ALREADY_OPENED',
+      }));
+    }
+  }
+}
+
+async function restoreOpenedDoor(
+  { api, store }: SyncContext,
+  calendarId: string,
+  doorIndex: number,
+  doorId: string,
+): Promise<void> {
+  const server = await api.getCalendar(calendarId);
+  const content = server.doors[doorIndex - 1]?.content ?? null;
+  updateCalendar(store, calendarId, (calendar) =>
+    mapDoor(addServerMedia({ ...calendar, server }, server), doorId, (door) =>
+      adoptServerContent(door, content),
+    ),
+  );
+}
+
+async function pushDoor(
+  context: SyncContext,
+  calendarId: string,
+  doorIndex: number,
+  sent: LocalDoor,
+): Promise<void> {
+  const { api, store } = context;
+  const content = getDoorContent(sent.draft);
+  try {
+    const server = await (content
+      ? api.upsertDoor(calendarId, doorIndex, content)
+      : api.clearDoor(calendarId, doorIndex));
+    updateCalendar(store, calendarId, (calendar) => {
+      // A length change during the request needs the door written again, and leaves the settings dirty.
+      const confirmed = mapDoor(calendar, sent.id, (door) =>
+        door.draft === sent.draft && !calendar.dirty.settings ? { ...door, isDirty: false } : door,
+      );
+      return storeServerAnswer(confirmed, server);
+    });
+  } catch (error) {
+    const code = getErrorCode(error);
+    if (code === null || isTransientError(error) || isCalendarGoneError(error)) throw error;
+    if (code === 'DOOR_ALREADY_OPENED') return restoreOpenedDoor(context, calendarId, doorIndex, sent.id);
+    if (requeueUnknownMedia(context, calendarId, getMediaIds(content), error)) return;
+    const isEditedSince = !getCalendar(context, calendarId)?.doors.includes(sent);
+    if (!isEditedSince) recordFailure(store, sent.id, code);
+  }
+}
+
+/** Pushes each changed door whose media is uploaded, in unlock order. */
+export async function pushDoors(context: SyncContext, calendarId: string): Promise<void> {
+  for (let doorIndex = 1; ; doorIndex += 1) {
+    const state = context.store.getState();
+    const calendar = state.calendars[calendarId];
+    const door = calendar?.doors[doorIndex - 1];
+    // Door indexes are valid on the server only once it has the length and the swaps.
+    if (!door || calendar.dirty.settings || calendar.pendingSwaps.length > 0) return;
+
+    const hasMedia = areMediaUploaded(calendar, getMediaIds(getDoorContent(door.draft)));
+    if (isDoorDue(state, calendar, door) && hasMedia && !state.failures[door.id]) {
+      await pushDoor(context, calendarId, doorIndex, door);
+    }
+  }
+}

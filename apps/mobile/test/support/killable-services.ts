@@ -1,0 +1,32 @@
+import type { Services } from '../../src/services/services';
+
+/** After `kill`, no call that reaches the disk or the network starts or returns, as in a killed process. */
+export function createKillableServices(services: Services) {
+  let isKilled = false;
+  const never = new Promise<never>(() => {});
+
+  function guardCall<Arguments extends unknown[], Result>(call: (...args: Arguments) => Promise<Result>) {
+    return (...args: Arguments) =>
+      isKilled ? never : call(...args).finally(() => (isKilled ? never : undefined));
+  }
+
+  function guardMethods<T extends object>(service: T): T {
+    return new Proxy(service, {
+      get: (target, name) =>
+        name === 'getUri' ? Reflect.get(target, name) : guardCall(Reflect.get(target, name)),
+    });
+  }
+
+  return {
+    services: {
+      ...services,
+      fetch: guardCall((url: string, init: RequestInit) => services.fetch(url, init)),
+      storage: guardMethods(services.storage),
+      secureStorage: guardMethods(services.secureStorage),
+      mediaFiles: guardMethods(services.mediaFiles),
+    },
+    kill() {
+      isKilled = true;
+    },
+  };
+}
