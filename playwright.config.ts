@@ -1,13 +1,26 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromiumPath } from './apps/server/src/chromium-path';
 
 export default defineConfig({
+  globalSetup: './e2e/support/build-page.ts',
   fullyParallel: true,
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
-  use: { launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') } },
+  forbidOnly: true,
+  retries: 0,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromiumPath(process.env.CHROMIUM_PATH) },
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    // Tests of an animation opt back in.
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   projects: [
+    { name: 'recipient', testDir: 'e2e/recipient', use: { isMobile: true } },
     { name: 'app', testDir: 'e2e/app' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
   ],
 });

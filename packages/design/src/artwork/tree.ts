@@ -80,17 +80,25 @@ function drawLeafGarland(scene: Scene, tier: number): string {
   return drawGarland(cord, Math.round(halfWidth / 14), (x, bulbY) => drawBulb(x, bulbY + 2)) + lanterns;
 }
 
+function drawHills(scene: Scene, middleLayer = ''): string {
+  const [farGround, nearGround] = TREE_GROUND_COLORS[scene];
+  return `<path d="M0 542Q110 520 200 540T390 542V620H0Z" fill="${farGround}"/>${middleLayer}
+    <path d="M0 566Q120 545 230 560T390 566V621H0Z" fill="${nearGround}"/>`;
+}
+
+/** 390 x 620: the ground of `drawTree` alone, which tiles horizontally. */
+export function drawTreeGround(scene: Scene): string {
+  return wrapSvg('0 0 390 620', drawHills(scene));
+}
+
 /** 390 x 620: a fir in winter, otherwise a tree in leaf. Door rows are centered at y = 116 + 73n. */
 export function drawTree(scene: Scene): string {
-  const [farGround, nearGround] = TREE_GROUND_COLORS[scene];
   const crown =
     scene === 'winter' ? repeatMarkup(6, drawFirTier) + repeatMarkup(6, drawFirLights) : drawLeafCrown(scene);
   return wrapSvg(
     '0 0 390 620',
     `${GLOW_DEFINITION}
-    <path d="M0 542Q110 520 200 540T390 542V620H0Z" fill="${farGround}"/>
-    <rect x="178" y="490" width="34" height="72" rx="4" fill="#4A2E22"/>
-    <path d="M0 566Q120 545 230 560T390 566V621H0Z" fill="${nearGround}"/>
+    ${drawHills(scene, '<rect x="178" y="490" width="34" height="72" rx="4" fill="#4A2E22"/>')}
     ${crown}${drawGlow(CENTER_X, 42, 42)}${drawStar(CENTER_X, 40, 23, '#F3C96F')}`,
   );
 }

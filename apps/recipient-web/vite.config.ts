@@ -1,0 +1,20 @@
+import { defineConfig } from 'vite';
+import { emitDesignAssets } from './build/design-assets-plugin';
+import { inlineEntryStylesheet } from './build/inline-stylesheet-plugin';
+import { precompressAssets } from './build/precompress-plugin';
+
+// The plugins import TypeScript workspace packages, so the build script runs Vite under tsx.
+export default defineConfig({
+  plugins: [emitDesignAssets(), inlineEntryStylesheet(), precompressAssets()],
+  build: {
+    // The Content Security Policy allows fonts only from the page's own origin, not from data: URLs.
+    assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
+    rolldownOptions: {
+      output: {
+        // Without this group, modules shared with lazy chunks become extra requests before the first render.
+        codeSplitting: { groups: [{ name: 'initial', tags: ['$initial'] }] },
+      },
+    },
+  },
+});
