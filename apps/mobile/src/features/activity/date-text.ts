@@ -1,0 +1,28 @@
+import { formatPlainDate, getDateInZone } from '@advent/domain/plain-date';
+
+const MINUTE_MS = 60_000;
+const MINUTES_PER_HOUR = 60;
+const HOURS_PER_DAY = 24;
+
+/** Formats as "Monday 14 December". */
+export function formatDay(date: string): string {
+  return formatPlainDate(date, 'dddd D MMMM');
+}
+
+export function formatInstantDay(instant: string, timeZone: string): string {
+  return formatDay(getDateInZone(Date.parse(instant), timeZone));
+}
+
+export function formatInstantTime(instant: string, timeZone: string): string {
+  const formatter = new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  return formatter.format(Date.parse(instant));
+}
+
+/** Formats as "12m", "5h 12m" or, from two days on, "3 days". */
+export function formatDuration(durationMs: number): string {
+  const minuteCount = Math.ceil(durationMs / MINUTE_MS);
+  const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const dayCount = Math.floor(hourCount / HOURS_PER_DAY);
+  if (dayCount >= 2) return `${dayCount} days`;
+  return hourCount > 0 ? `${hourCount}h ${minuteCount % MINUTES_PER_HOUR}m` : `${minuteCount}m`;
+}

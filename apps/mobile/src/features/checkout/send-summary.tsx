@@ -1,0 +1,69 @@
+import { drawEnvelope } from '@advent/design/artwork/envelope';
+import { CARD_PALETTES } from '@advent/design/tokens';
+import { RETENTION_DAYS } from '@advent/domain/limits';
+import { computeDoorDate } from '@advent/domain/schedule';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Artwork } from '../../components/artwork';
+import { List, ListRow } from '../../components/list';
+import { Text } from '../../components/text';
+import type { CalendarSummary } from '../../store/selectors';
+import { formatDay } from '../activity/date-text';
+import { getZoneCity } from '../schedule/zone-search';
+import { SceneBanner } from './scene-banner';
+
+const ENVELOPE = drawEnvelope();
+
+export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactElement {
+  const { id, settings, secret, filledDoorCount } = calendar;
+
+  function openSchedule(): void {
+    router.push(`/calendars/${id}/schedule`);
+  }
+
+  return (
+    <>
+      <SceneBanner scene={settings.scene}>
+        <Artwork markup={ENVELOPE} width={180} height={120} />
+        <Text variant="script" isCentered numberOfLines={1} allowFontScaling={false} style={styles.address}>
+          for {settings.recipientName}
+        </Text>
+      </SceneBanner>
+      <List>
+        <ListRow label="Doors filled" value={`${filledDoorCount} of ${settings.length}`} />
+        <ListRow label="First door" value={formatDay(computeDoorDate(settings, 1))} onPress={openSchedule} />
+        <ListRow
+          label="Last door"
+          value={formatDay(computeDoorDate(settings, settings.length))}
+          onPress={openSchedule}
+        />
+        <ListRow
+          label="Unlocks at"
+          value={`${settings.unlockTime}, ${getZoneCity(settings.timeZone)}`}
+          onPress={openSchedule}
+        />
+        <ListRow
+          label="Secret question"
+          value={secret ? 'On' : 'Off'}
+          onPress={() => router.push(`/calendars/${id}/secret`)}
+        />
+      </List>
+      <Text variant="caption" color="textMuted" isCentered>
+        You get a private link to share. The calendar is deleted {RETENTION_DAYS} days after its last door,
+        unless you keep it.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: {
+    position: 'absolute',
+    left: 10,
+    right: 10,
+    bottom: 6,
+    fontSize: 23,
+    color: CARD_PALETTES.cranberry.shade,
+  },
+});

@@ -1,0 +1,91 @@
+import type { CreatorCalendar } from '@advent/domain/schemas/calendar';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Button } from '../../components/button';
+import { IconButton } from '../../components/icon-button';
+import { Screen } from '../../components/screen';
+import { Text } from '../../components/text';
+import { useServices } from '../../services/use-services';
+import { SCREEN_PADDING } from '../../theme/metrics';
+import { formatInstantDay } from '../activity/date-text';
+import { RecipientKeepSwitch } from '../activity/recipient-keep-switch';
+import { RecoveryOffer } from '../settings/recovery-offer';
+import { GIFT_CARD_WIDTH, GiftCard } from './gift-card';
+import { GiftCardButton } from './gift-card-button';
+import { LinkField } from './link-field';
+
+const CARD_MARGIN = 44;
+
+function describeFirstDoor({ doors, recipientName, serverNow, timeZone }: CreatorCalendar): string {
+  const unlockAt = doors[0]?.unlockAt ?? serverNow;
+  if (unlockAt <= serverNow) return `${recipientName} can open it right away.`;
+  return `${recipientName}’s first door unlocks on ${formatInstantDay(unlockAt, timeZone)}.`;
+}
+
+interface SentViewProps {
+  calendar: CreatorCalendar;
+  shareToken: string;
+  onDone: () => void;
+}
+
+export function SentView({ calendar, shareToken, onDone }: SentViewProps): ReactElement {
+  const { apiUrl, sharing } = useServices();
+  const { width } = useWindowDimensions();
+  const cardRef = useRef<View>(null);
+  const url = `${apiUrl}/c/${shareToken}`;
+
+  function shareLink(): void {
+    void sharing.shareText(
+      `I made you something, ${calendar.recipientName}. One little surprise a day: ${url}`,
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <IconButton icon={X} accessibilityLabel="Done" onPress={onDone} />
+        </View>
+      }
+      footer={
+        <>
+          <LinkField url={url} />
+          <Button label="Share the link" icon={Share} onPress={shareLink} />
+        </>
+      }
+    >
+      <View style={styles.introduction}>
+        <Text role="heading" aria-live="polite" variant={width < 360 ? 'title' : 'hero'} isCentered>
+          Wrapped and ready
+        </Text>
+        <Text color="textMuted" isCentered>
+          {describeFirstDoor(calendar)}
+        </Text>
+      </View>
+      <Animated.View entering={FadeInDown.duration(500)} style={styles.cardArea}>
+        <View style={styles.card}>
+          <GiftCard
+            ref={cardRef}
+            url={url}
+            recipientName={calendar.recipientName}
+            scene={calendar.scene}
+            width={Math.min(GIFT_CARD_WIDTH, width - 2 * CARD_MARGIN)}
+          />
+        </View>
+      </Animated.View>
+      <GiftCardButton cardRef={cardRef} />
+      <RecipientKeepSwitch calendar={calendar} />
+      <RecoveryOffer />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-end', paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  introduction: { gap: 6 },
+  cardArea: { alignItems: 'center', paddingTop: 4, paddingBottom: 12 },
+  card: { borderRadius: 24, boxShadow: '0 18px 40px #00000040', transform: [{ rotate: '-1.5deg' }] },
+});

@@ -1,0 +1,1 @@
+export { RecoveryEntryScreen as default } from '../../features/settings/recovery-entry-screen';
