@@ -21,13 +21,18 @@ async function createPostgresDatabase(serverUrl: string) {
   return databaseUrl.href;
 }
 
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'advent-test-'));
+  onTestFinished(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
+
 /**
  * Returns the environment variables of an empty data directory and database, both deleted after
  * the test. The database is on PostgreSQL when TEST_DATABASE_URL is set.
  */
 export async function createTestStorage() {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'advent-test-'));
-  onTestFinished(() => rm(dataDirectory, { recursive: true, force: true }));
+  const dataDirectory = await createTemporaryDirectory();
   const serverUrl = process.env.TEST_DATABASE_URL;
   return {
     DATA_DIRECTORY: dataDirectory,
