@@ -8,17 +8,17 @@ import type { Config } from '../config';
 import type { Database } from './tables';
 
 const POSTGRES_CONNECTION_TIMEOUT_MS = 5000;
-const POSTGRES_QUERY_TIMEOUT_MS = 15_000;
+const POSTGRES_STATEMENT_TIMEOUT_MS = 15_000;
 const SQLITE_BUSY_TIMEOUT_MS = 5000;
 const MAX_CACHED_STATEMENT_COUNT = 500;
 
 const DISK_FULL_CODE_PATTERN = /^(SQLITE_FULL|53100)$/;
-// Socket errors, SQLite lock and I/O errors, and PostgreSQL's connection, shutdown and deadlock codes.
+// Socket errors, SQLite lock and I/O errors, and PostgreSQL's connection, timeout and deadlock codes.
 const OUTAGE_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR|CANTOPEN).*|08...|57P0.|53300|40P01)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR|CANTOPEN).*|08...|57P0.|57014|53300|40P01)$/;
 // pg reports these failures without a code.
 const OUTAGE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function getSqlitePath(dataDirectory: string): string {
   return path.join(dataDirectory, 'calendars.sqlite');
@@ -56,7 +56,8 @@ function createPostgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: POSTGRES_CONNECTION_TIMEOUT_MS,
-    query_timeout: POSTGRES_QUERY_TIMEOUT_MS,
+    statement_timeout: POSTGRES_STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
   });
   // An `error` event without a listener ends the process. The next query reports the outage.
   pool.on('error', () => undefined);

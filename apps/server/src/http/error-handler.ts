@@ -24,6 +24,9 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (error.statusCode === 415) {
     return new ApiError('MEDIA_TYPE_UNSUPPORTED', 'Content-Type must be application/json');
   }
+  if (error.statusCode === 416) {
+    return new ApiError('RANGE_NOT_SATISFIABLE', 'Range must start before the end of the file');
+  }
   if (error.statusCode && error.statusCode < 500) return new ApiError('INVALID_REQUEST', error.message);
   if (error.code === 'ENOSPC' || error.code === 'EDQUOT' || isDatabaseFull(error)) {
     return new ApiError('STORAGE_FULL', 'the server has no free disk space; retry later');

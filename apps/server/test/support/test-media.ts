@@ -1,7 +1,11 @@
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import type { CreatorClient } from '../../dev/api-clients';
 import { readVoiceFixture } from '../../dev/voice-fixture';
+import { getMediaRootDirectory } from '../../src/features/media/media-paths';
 import { getSuccessBody } from './test-calendars';
+import type { TestServer } from './test-server';
 
 /** Returns a single-color sharp image; choose the format with `.jpeg()`, `.png()` and so on. */
 export function createImage(width = 60, height = 40, background = '#c03040') {
@@ -44,4 +48,12 @@ export async function fillAllDoorTypes(creatorClient: CreatorClient, marker = 'm
     await getSuccessBody(creatorClient.upsertDoor(offset + 1, content));
   }
   return { doors, mediaIds: [photo, drawing, recording, scratchPhoto, cluePhoto].map((media) => media.id) };
+}
+
+/** Returns the name of every file under the media root, staged ones included. */
+export async function listMediaFiles({ config }: TestServer) {
+  const mediaRoot = getMediaRootDirectory(config);
+  if (!existsSync(mediaRoot)) return [];
+  const entries = await readdir(mediaRoot, { recursive: true, withFileTypes: true });
+  return entries.flatMap((entry) => (entry.isFile() ? [entry.name] : [])).sort();
 }
