@@ -42,10 +42,10 @@ export function drawSamplePhoto(variant: number, width = 300, height = 300): str
   const { skyTop, skyBottom, sun, far, middle, near } = getCyclicItem(PALETTES, variant);
   return wrapSvg(
     '0 0 300 300',
-    `<defs><linearGradient id="sky" x1="0" y1="0" x2="0" y2="0.7">
+    `<defs><linearGradient id="sky-${variant}" x1="0" y1="0" x2="0" y2="0.7">
       <stop offset="0" stop-color="${skyTop}"/><stop offset="1" stop-color="${skyBottom}"/>
     </linearGradient></defs>
-    <rect width="300" height="300" fill="url(#sky)"/>
+    <rect width="300" height="300" fill="url(#sky-${variant})"/>
     <circle cx="${90 + ((variant * 67) % 130)}" cy="118" r="36" fill="${sun}" opacity="0.92"/>
     <path d="M0 170L52 118 96 160 150 128 205 172 256 120 300 158V300H0Z" fill="${far}"/>
     <path d="M0 205Q70 165 150 200T300 188V300H0Z" fill="${middle}"/>
