@@ -5,6 +5,7 @@ import { LoadFailure } from './load-failure';
 import type { Runtime } from './runtime';
 import { RuntimeContext, useRuntime } from './runtime-context';
 import { usePreferences } from './store/hooks';
+import { ThemeProvider } from './theme/theme-provider';
 
 function LoadedApp({ children }: { children: ReactNode }): ReactNode {
   const { services, sync } = useRuntime();
@@ -39,8 +40,10 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          {status === 'loaded' && <LoadedApp>{children}</LoadedApp>}
-          {status === 'failed' && <LoadFailure onRetry={() => setStatus('loading')} />}
+          <ThemeProvider>
+            {status === 'loaded' && <LoadedApp>{children}</LoadedApp>}
+            {status === 'failed' && <LoadFailure onRetry={() => setStatus('loading')} />}
+          </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
     </RuntimeContext>

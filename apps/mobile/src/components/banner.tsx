@@ -8,6 +8,7 @@ import { useTheme } from '../theme/use-theme';
 import type { ButtonAction } from './button';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -22,6 +23,7 @@ export function Banner({ icon: Icon, title, message, tone = 'notice', action }: 
   const { colors } = useTheme();
   const accentColor = tone === 'notice' ? 'onNotice' : tone;
   const textColor = tone === 'notice' ? 'onNotice' : 'text';
+  useAnnouncement(title ?? message);
 
   return (
     <View style={[styles.banner, styles[tone]]}>
@@ -29,7 +31,7 @@ export function Banner({ icon: Icon, title, message, tone = 'notice', action }: 
       <View style={styles.content}>
         <Text
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+
           color={textColor}
           style={styles.text}
         >

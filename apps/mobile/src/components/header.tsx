@@ -30,7 +30,14 @@ export function Header({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            isCentered
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={1.4}
+          >
             {subtitle}
           </Text>
         ) : null}

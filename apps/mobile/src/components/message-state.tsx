@@ -41,7 +41,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 24,
     paddingVertical: 24,
   },
   arch: {

@@ -9,7 +9,7 @@ export function MissingCalendar(): ReactElement {
     <Screen>
       <MessageState
         icon={CalendarX}
-        title="We can't find that"
+        title="We can’t find that"
         message="The calendar may have ended or been deleted."
         action={{
           label: 'Go to your calendars',

@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Artwork } from './artwork';
 
-const STAR_FIELD = drawStarField(390, 390, 9);
+const STAR_FIELD = drawStarField(390, 560, 9);
 
 interface NightSkyProps {
   scene?: Scene;

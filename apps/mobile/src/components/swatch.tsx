@@ -21,7 +21,7 @@ interface SwatchProps {
 export function Swatch({ isSelected, borderRadius, caption, children, ...props }: SwatchProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} haptic="selection" {...props}>
+    <Touchable role="radio" aria-checked={isSelected} haptic="selection" hitSlop={2} {...props}>
       <View
         style={[
           styles.ring,

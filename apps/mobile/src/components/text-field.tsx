@@ -7,6 +7,7 @@ import { FONTS } from '../theme/fonts';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
@@ -29,6 +30,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const codePointCount = countCodePoints(props.value);
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -77,12 +79,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         )}
       </View>
       {message ? (
-        <Text
-          variant="caption"
-          color={error ? 'danger' : 'textMuted'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Text variant="caption" color={error ? 'danger' : 'textMuted'} role={error ? 'alert' : undefined}>
           {message}
         </Text>
       ) : null}

@@ -1,5 +1,5 @@
 import { THEME_COLORS, type ThemeColors as TokenColors } from '@advent/design/tokens';
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export interface ThemeColors extends TokenColors {
   inputBorder: string;
@@ -15,6 +15,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
   dark: { colors: { ...THEME_COLORS.dark, inputBorder: '#4C6886' }, isDark: true },
 };
 
+export const ThemeContext = createContext(THEMES.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return use(ThemeContext);
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import {
   chooseMenuItem,
@@ -77,11 +77,11 @@ test('doors that were set aside return to their indexes on the server', async ()
   });
   await pressControl('radio', '24 doors');
   await pressControl('button', 'Use 24 doors');
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
 
   await pressControl('radio', '30 doors');
 
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
   const { doors } = await runtime.api.getCalendar(calendarId);
   const filledDoors = doors.flatMap(({ index, content }) => (content ? [`${index} ${content.type}`] : []));
   expect(filledDoors).toEqual(['24 question', '27 question', '30 coupon']);

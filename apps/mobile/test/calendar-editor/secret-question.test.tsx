@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import { enterText, pressControl, renderDraftEditor } from '../support/screen-actions';
 import { createSentCalendar } from '../support/test-calendars';
@@ -19,7 +19,7 @@ test('the saved answer passes the recipient gate', async () => {
 
   await saveSecret('Where did we meet?', 'Paris');
 
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
   expect((await device.callServer('POST', `${sharedPath}/gate`, { answer: 'Rome' })).status).toBe(403);
   expect((await device.callServer('POST', `${sharedPath}/gate`, { answer: 'paris' })).status).toBe(200);
 });
@@ -35,10 +35,10 @@ test('a question without an answer shows an error', async () => {
 test('saving two empty fields removes the question', async () => {
   const { runtime, calendarId } = await renderDraftEditor();
   await saveSecret('Where did we meet?', 'Paris');
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
 
   await saveSecret('', '');
 
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
   expect((await runtime.api.getCalendar(calendarId)).secretQuestion).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import { enterText, getStoredSettings, pressControl, renderDraftEditor } from '../support/screen-actions';
 import { createSentCalendar } from '../support/test-calendars';
@@ -19,7 +19,7 @@ test('acceptance 3: "start today" on 20 December ends on 31 December and unlocks
 
   expect(await screen.findByRole('button', { name: /^Door 1, Sunday 20 December/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Door 24, Thursday 31 December/ })).toBeOnTheScreen();
-  await runtime.sync.confirmCalendar(calendarId);
+  await act(() => runtime.sync.confirmCalendar(calendarId));
   const { doors } = await runtime.api.getCalendar(calendarId);
   expect(doors.slice(0, 14).map((door) => door.unlockAt)).toEqual([
     ...Array<string>(13).fill('2026-12-20T00:00:00.000Z'),

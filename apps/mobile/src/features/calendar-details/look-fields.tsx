@@ -10,7 +10,7 @@ import { SceneArtwork } from '../../components/scene-artwork';
 import { Swatch } from '../../components/swatch';
 import { StylePreview, type CalendarLook } from './style-preview';
 
-const COLOR_SWATCH_SIZE = 35;
+const COLOR_SWATCH_RADIUS = 24;
 const STYLE_OPTIONS: { style: CalendarStyle; label: string }[] = [
   { style: 'grid', label: 'Cards' },
   { style: 'tree', label: 'Tree' },
@@ -60,7 +60,8 @@ export const LookFields = memo(function LookFields({ onChange, ...look }: LookFi
                 key={cardColor}
                 accessibilityLabel={label}
                 isSelected={look.cardColor === cardColor}
-                borderRadius={COLOR_SWATCH_SIZE / 2}
+                borderRadius={COLOR_SWATCH_RADIUS}
+                style={styles.colorSwatch}
                 onPress={() => {
                   onChange({ cardColor });
                 }}
@@ -110,13 +111,14 @@ export const LookFields = memo(function LookFields({ onChange, ...look }: LookFi
 const styles = StyleSheet.create({
   // The negative margin aligns the pictures, not their selection rings, with the other fields.
   row: { flexDirection: 'row', gap: 2, marginHorizontal: -4 },
-  colorRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0 },
+  colorRow: { gap: 0 },
+  colorSwatch: { flex: 1, maxWidth: 56 },
   picture: { flex: 1 },
-  color: { width: COLOR_SWATCH_SIZE, height: COLOR_SWATCH_SIZE, flexDirection: 'row' },
+  color: { aspectRatio: 1, flexDirection: 'row' },
   colorOutline: {
     position: 'absolute',
     inset: 0,
-    borderRadius: COLOR_SWATCH_SIZE / 2,
+    borderRadius: COLOR_SWATCH_RADIUS,
     borderWidth: 1,
     borderColor: '#8080804D',
   },

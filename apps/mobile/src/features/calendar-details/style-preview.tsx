@@ -1,6 +1,6 @@
 import { drawDoorShapeParts } from '@advent/design/artwork/door-shapes';
 import { repeatMarkup, wrapSvg } from '@advent/design/artwork/svg';
-import { drawTree } from '@advent/design/artwork/tree';
+import { TREE_GROUND_COLORS, drawTree } from '@advent/design/artwork/tree';
 import { getDoorColor } from '@advent/design/door-appearance';
 import { CARD_PALETTES, MATERIAL_COLORS } from '@advent/design/tokens';
 import type { CalendarSettings } from '@advent/domain/schemas/calendar';
@@ -45,6 +45,7 @@ function TreePreview({ cardColor, scene }: CalendarLook): ReactElement {
   return (
     <>
       <Artwork markup={drawTree(scene)} preserveAspectRatio="xMidYMin slice" style={styles.tree} />
+      <View style={[styles.ground, { backgroundColor: TREE_GROUND_COLORS[scene][0] }]} />
       <Artwork markup={drawOrnaments(cardColor)} preserveAspectRatio="xMidYMin slice" style={styles.tree} />
     </>
   );
@@ -115,6 +116,8 @@ export function StylePreview(look: CalendarLook): ReactElement {
 const styles = StyleSheet.create({
   sky: { width: '100%', aspectRatio: 0.86 },
   tree: { position: 'absolute', top: 4, bottom: 0, left: '13%', right: '13%' },
+  // Wider than the tree, whose own ground would end short of the edges.
+  ground: { position: 'absolute', top: '88%', bottom: 0, left: 0, right: 0 },
   grid: { flex: 1, padding: 8, gap: 4 },
   row: { flex: 1, flexDirection: 'row', gap: 4 },
   door: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 4 },

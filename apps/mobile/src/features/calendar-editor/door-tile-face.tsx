@@ -49,7 +49,9 @@ export function DoorTileFace({ calendarId, door, date, color }: DoorTileFaceProp
         <View
           style={[
             styles.outline,
-            isFilled ? { borderColor: palette.shade } : [styles.emptyOutline, { borderColor: textColor }],
+            isFilled
+              ? [styles.filledOutline, { borderColor: palette.shade }]
+              : [styles.emptyOutline, { borderColor: textColor }],
           ]}
         />
       )}
@@ -57,7 +59,7 @@ export function DoorTileFace({ calendarId, door, date, color }: DoorTileFaceProp
         <Text variant="heading" maxFontSizeMultiplier={1.2} style={{ color: textColor }}>
           {door.index}
         </Text>
-        {!photoMediaId && <Icon size={18} color={textColor} />}
+        {!photoMediaId && <Icon size={17} color={textColor} />}
       </View>
       <Text
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -72,7 +74,7 @@ export function DoorTileFace({ calendarId, door, date, color }: DoorTileFaceProp
 
 const styles = StyleSheet.create({
   face: {
-    minHeight: 80,
+    minHeight: 77,
     justifyContent: 'space-between',
     paddingHorizontal: 8,
     paddingVertical: 6,
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   outline: { position: 'absolute', inset: 0, borderRadius: RADII.field, borderWidth: 1 },
+  filledOutline: { borderBottomWidth: 3 },
   emptyOutline: { borderWidth: 1.5, borderStyle: 'dashed', opacity: 0.7 },
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   date: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 18 },

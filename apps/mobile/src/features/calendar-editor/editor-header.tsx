@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Copy from 'lucide-react-native/icons/copy';
 import Palette from 'lucide-react-native/icons/palette';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { MenuItem } from '../../components/action-menu';
 import type { CalendarProps } from '../../components/calendar-route';
 import { Header } from '../../components/header';
@@ -28,7 +28,17 @@ export function EditorHeader({ calendar, move }: CalendarProps & { move: DoorMov
     connection === 'reachable' || connection === 'slow',
   );
 
-  async function deleteDraft(): Promise<void> {
+  const isDeletionConfirmed = useRef(false);
+
+  // Deleting before the screen unmounts would show "not found" during the closing transition.
+  useEffect(
+    () => () => {
+      if (isDeletionConfirmed.current) actions.deleteDraft(id);
+    },
+    [actions, id],
+  );
+
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await services.dialogs.confirm({
       title: 'Delete this draft?',
       message: `“${settings.title}” and everything behind its doors will be gone for good.`,
@@ -36,8 +46,8 @@ export function EditorHeader({ calendar, move }: CalendarProps & { move: DoorMov
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    isDeletionConfirmed.current = true;
     router.dismissTo('/');
-    actions.deleteDraft(id);
   }
 
   const menuItems: MenuItem[] = [
@@ -57,7 +67,7 @@ export function EditorHeader({ calendar, move }: CalendarProps & { move: DoorMov
       },
     },
     calendar.status === 'draft'
-      ? { label: 'Delete draft', icon: Trash2, isDestructive: true, onPress: () => void deleteDraft() }
+      ? { label: 'Delete draft', icon: Trash2, isDestructive: true, onPress: () => void confirmDeletion() }
       : {
           label: 'Activity',
           icon: Bell,

@@ -4,6 +4,7 @@ import { Button } from '../../components/button';
 import { createCalendarRoute, type CalendarProps } from '../../components/calendar-route';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
 import { createStyles } from '../../theme/create-styles';
 import { DoorGrid } from './door-grid';
 import { EditorHeader } from './editor-header';
@@ -15,10 +16,11 @@ import { useDoorMove } from './use-door-move';
 function CalendarEditor({ calendar }: CalendarProps): ReactElement {
   const styles = useStyles();
   const move = useDoorMove(calendar.id);
+  useAnnouncement(move.isActive ? move.instruction : null);
 
   const moveBar = (
     <View style={styles.moveBar}>
-      <Text variant="bodyStrong" aria-live="polite" style={styles.instruction}>
+      <Text variant="bodyStrong" style={styles.instruction}>
         {move.instruction}
       </Text>
       <Button label="Done" onPress={move.finishMove} />
@@ -34,6 +36,9 @@ function CalendarEditor({ calendar }: CalendarProps): ReactElement {
       <EditorNotices calendar={calendar} />
       <FillProgress calendar={calendar} />
       <DoorGrid calendar={calendar} move={move} />
+      <Text variant="caption" color="textMuted" isCentered>
+        Touch and hold a door to move it.
+      </Text>
     </Screen>
   );
 }

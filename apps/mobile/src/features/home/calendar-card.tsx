@@ -33,7 +33,7 @@ export const CalendarCard = memo(function CalendarCard({ calendar }: CalendarPro
     <Touchable
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => {
-        router.push(isDraft ? `/calendars/${calendar.id}` : `/calendars/${calendar.id}/activity`);
+        router.navigate(isDraft ? `/calendars/${calendar.id}` : `/calendars/${calendar.id}/activity`);
       }}
     >
       <Card importantForAccessibility="no-hide-descendants">

@@ -38,7 +38,7 @@ export function HomeScreen(): ReactElement {
               icon={Settings}
               accessibilityLabel="Settings"
               onPress={() => {
-                router.push('/settings');
+                router.navigate('/settings');
               }}
             />
           </View>
@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
           label="New calendar"
           icon={Plus}
           onPress={() => {
-            router.push('/new');
+            router.navigate('/new');
           }}
         />
       }

@@ -39,7 +39,7 @@ export function WelcomeView(): ReactElement {
               variant="onNight"
               accessibilityLabel="Settings"
               onPress={() => {
-                router.push('/settings');
+                router.navigate('/settings');
               }}
             />
           </View>
@@ -71,7 +71,7 @@ export function WelcomeView(): ReactElement {
         label="Create a calendar"
         style={[styles.button, { marginBottom: insets.bottom + 12 }]}
         onPress={() => {
-          router.push('/new');
+          router.navigate('/new');
         }}
       />
     </View>

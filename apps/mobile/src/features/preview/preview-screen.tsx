@@ -23,7 +23,9 @@ function CalendarPreview({ calendar }: CalendarProps): ReactElement {
       header={
         <Header
           title={view === 'album' ? 'Album' : 'Preview'}
-          subtitle={view === 'album' ? calendar.settings.title : 'Nothing is recorded'}
+          subtitle={
+            view === 'album' ? calendar.settings.title : `As ${calendar.settings.recipientName} will see it`
+          }
           action={<IconButton icon={RotateCw} accessibilityLabel="Reload" onPress={reloadPage} />}
         />
       }

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -23,7 +23,7 @@ function RootStack(): ReactElement {
         name="calendars/[calendarId]/schedule"
         options={{
           presentation: 'formSheet',
-          sheetAllowedDetents: [0.9],
+          sheetAllowedDetents: [0.85],
           sheetGrabberVisible: true,
           sheetCornerRadius: 30,
         }}
@@ -51,11 +51,11 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <KeyboardProvider>
-        <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+        <NavigationThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           <RootStack />
           <DrawingRecovery />
-        </ThemeProvider>
+        </NavigationThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

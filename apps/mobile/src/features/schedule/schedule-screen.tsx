@@ -4,10 +4,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { getErrorCodeText } from '../../api/error-text';
-import { Banner } from '../../components/banner';
+
 import { Button } from '../../components/button';
 import { createCalendarRoute, type CalendarProps } from '../../components/calendar-route';
 import { List, ListRow } from '../../components/list';
+import { MessageState } from '../../components/message-state';
 import { navigateBack } from '../../components/navigate-back';
 import { useActions, useToday } from '../../store/hooks';
 import { buildSettingsChange } from './schedule-edits';
@@ -22,7 +23,11 @@ function LockedSchedule({ calendar: { settings } }: CalendarProps): ReactElement
   const today = useToday(settings.timeZone);
   return (
     <Sheet title="Schedule" footer={<Button label="Done" onPress={navigateBack} />}>
-      <Banner icon={LockKeyhole} message={getErrorCodeText('SCHEDULE_LOCKED')} />
+      <MessageState
+        icon={LockKeyhole}
+        title="The countdown has begun"
+        message={`${getErrorCodeText('SCHEDULE_LOCKED')} You can still edit every unopened door.`}
+      />
       <ScheduleSummary schedule={settings} today={today} />
       <List>
         <ListRow label="Doors unlock at" value={settings.unlockTime} />
@@ -45,7 +50,7 @@ function EditableSchedule({ calendar }: CalendarProps): ReactElement {
 
   function openZonePicker(): void {
     const { anchorDate, unlockTime, timeZone } = schedule;
-    router.push({
+    router.navigate({
       pathname: `/calendars/${calendar.id}/time-zone`,
       params: { anchorDate, unlockTime, timeZone },
     });

@@ -7,12 +7,13 @@ import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { useTheme } from '../../theme/use-theme';
 
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
 function describeDay(date: string, today: string): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatPlainDate(date, isThisYear ? 'dddd' : 'dddd, YYYY');
+  return formatPlainDate(date, Math.abs(dayCount) > MAX_DAYS_WITHOUT_YEAR ? 'ddd · YYYY' : 'dddd');
 }
 
 function DateTile({ label, date, today }: { label: string; date: string; today: string }): ReactElement {

@@ -1,8 +1,8 @@
 import { drawEnvelope } from '@advent/design/artwork/envelope';
 import { TEXT_LIMITS } from '@advent/domain/limits';
 import { secretQuestionRequestSchema } from '@advent/domain/schemas/calendar';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Artwork } from '../../components/artwork';
 import { Button } from '../../components/button';
 import { createCalendarRoute, type CalendarProps } from '../../components/calendar-route';
@@ -25,6 +25,7 @@ function SecretQuestion({ calendar: { id, secret, settings, status } }: Calendar
   const [question, setQuestion] = useState(secret?.question ?? '');
   const [answer, setAnswer] = useState(secret?.answer ?? '');
   const [invalidFields, setInvalidFields] = useState<unknown[]>([]);
+  const answerInput = useRef<TextInput>(null);
   const hasChanges = question !== (secret?.question ?? '') || answer !== (secret?.answer ?? '');
   const markSaved = useDiscardConfirmation(hasChanges);
 
@@ -60,6 +61,10 @@ function SecretQuestion({ calendar: { id, secret, settings, status } }: Calendar
       <TextField
         label="Question"
         placeholder={EXAMPLE_QUESTION}
+        multiline
+        submitBehavior="submit"
+        returnKeyType="next"
+        onSubmitEditing={() => answerInput.current?.focus()}
         value={question}
         maxCodePoints={TEXT_LIMITS.secretQuestion}
         error={invalidFields.includes('question') ? 'Add the question, or clear the answer.' : null}
@@ -69,6 +74,7 @@ function SecretQuestion({ calendar: { id, secret, settings, status } }: Calendar
         }}
       />
       <TextField
+        ref={answerInput}
         label="Answer"
         placeholder={
           secret?.answer === null ? 'Hidden. Type it again to change it.' : 'One or two words work best'
@@ -101,7 +107,13 @@ function SecretQuestion({ calendar: { id, secret, settings, status } }: Calendar
 export const SecretQuestionScreen = createCalendarRoute(SecretQuestion);
 
 const styles = StyleSheet.create({
-  sky: { alignItems: 'center', gap: 16, padding: 24, borderRadius: RADII.card },
+  sky: {
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: 44,
+    paddingVertical: 24,
+    borderRadius: RADII.card,
+  },
   envelope: { transform: [{ rotate: '-3deg' }] },
   previewText: { color: THEMES.dark.colors.text },
 });
