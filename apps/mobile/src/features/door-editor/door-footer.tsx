@@ -1,11 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { navigateBack } from '../../components/navigate-back';
 import { Text } from '../../components/text';
 import { useAppState } from '../../store/hooks';
 import { summarizeDoors } from '../../store/selectors';
+import { createStyles } from '../../theme/create-styles';
 import { navigateToDoor } from './door-navigation';
 import type { DoorContext } from './door-props';
 import { getMissingStep } from './missing-content';
@@ -13,6 +14,7 @@ import { selectDraft } from './use-door-draft';
 
 /** Every edit is already stored, so both buttons only navigate. */
 export function DoorFooter({ door }: { door: DoorContext }): ReactElement {
+  const styles = useStyles();
   const missingStep = useAppState((state) => {
     const draft = selectDraft(state, door);
     return draft && getMissingStep(draft);
@@ -27,6 +29,7 @@ export function DoorFooter({ door }: { door: DoorContext }): ReactElement {
 
   return (
     <>
+      <View style={styles.separator} />
       {missingStep ? (
         <Text
           variant="caption"
@@ -59,9 +62,10 @@ export function DoorFooter({ door }: { door: DoorContext }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  separator: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, backgroundColor: colors.border },
   hint: { marginVertical: -4 },
   buttons: { flexDirection: 'row', gap: 10 },
   saveButton: { flex: 2 },
   nextButton: { flex: 3 },
-});
+}));

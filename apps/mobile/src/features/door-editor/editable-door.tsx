@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ConnectionBanner } from '../../components/connection-banner';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
@@ -69,7 +70,7 @@ export function EditableDoor({ door }: { door: DoorContext }): ReactElement {
       <RetainedDraft door={door} />
       <DoorToolbar door={door} type={type} onChangeType={() => setIsChangingType(true)} />
       {prompt?.type === type && (
-        <Text variant="script" isCentered>
+        <Text variant="script" isCentered style={styles.prompt}>
           {prompt.prompt}
         </Text>
       )}
@@ -78,3 +79,5 @@ export function EditableDoor({ door }: { door: DoorContext }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { fontSize: 25, lineHeight: 28 } });

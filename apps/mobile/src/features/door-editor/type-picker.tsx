@@ -2,13 +2,15 @@ import { CARD_PALETTES } from '@advent/design/tokens';
 import type { CardColor, Scene } from '@advent/domain/options';
 import type { DoorType } from '@advent/domain/schemas/door';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
 import { DoorPattern } from '../../components/door-pattern';
 import { DOOR_TYPE_DETAILS, DOOR_TYPES } from '../../components/door-types';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { createStyles } from '../../theme/create-styles';
+
+const NARROW_WINDOW_WIDTH = 350;
 
 const TILE_COLORS: Record<DoorType, CardColor> = {
   photo: 'cranberry',
@@ -30,6 +32,7 @@ interface TypePickerProps {
 
 export function TypePicker({ scene, selectedType, onChoose }: TypePickerProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <>
       <Text role="heading" variant="title">
@@ -61,7 +64,7 @@ export function TypePicker({ scene, selectedType, onChoose }: TypePickerProps): 
                   isCentered
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  style={styles.label}
+                  style={[styles.label, isNarrow && styles.narrowLabel]}
                 >
                   {label}
                 </Text>
@@ -87,4 +90,5 @@ const useStyles = createStyles((colors) => ({
   picture: { aspectRatio: 1.25, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   badge: { padding: 11, borderRadius: 27 },
   label: { paddingVertical: 9, paddingHorizontal: 2, fontSize: 14 },
+  narrowLabel: { fontSize: 12.5 },
 }));

@@ -4,8 +4,10 @@ import type { FormProps } from '../door-props';
 import { CluePreview } from '../previews/clue-preview';
 import { NoteField } from './note-field';
 import { PhotoControls } from './photo-controls';
+import { usePhotoImport } from './use-photo-import';
 
 export function ClueForm({ door, draft, onChange }: FormProps<'clue'>): ReactElement {
+  const photoImport = usePhotoImport(door.calendarId, onChange);
   return (
     <>
       <CluePreview door={door} draft={draft} />
@@ -17,7 +19,7 @@ export function ClueForm({ door, draft, onChange }: FormProps<'clue'>): ReactEle
         onChange={onChange}
       />
       <FieldGroup label="Photo hint (optional)">
-        <PhotoControls door={door} mediaIds={draft.mediaIds} onChange={onChange} />
+        <PhotoControls door={door} photoImport={photoImport} mediaIds={draft.mediaIds} onChange={onChange} />
       </FieldGroup>
     </>
   );

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@advent/domain/limits';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/text-field';
 
 interface NoteFieldProps {
@@ -16,9 +17,12 @@ export function NoteField({ onChange, ...props }: NoteFieldProps): ReactElement 
     <TextField
       multiline
       scrollEnabled={false}
+      style={styles.input}
       maxCodePoints={TEXT_LIMITS.doorText}
       onChangeText={(text) => onChange({ text })}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 78 } });

@@ -8,35 +8,34 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/banner';
+import { PermissionBanner } from '../../../components/permission-banner';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
-import { PermissionDenied } from '../../../components/permission-denied';
 import type { DoorContext } from '../door-props';
-import { usePhotoImport } from './use-photo-import';
+import type { PhotoImport } from './use-photo-import';
 
 const DENIAL_NOTICES = {
   library: {
     icon: ImageOff,
-    title: 'Photo access is off',
+    title: 'Photo access is off.',
     message: 'Allow it in Settings to choose a photo, or take a new one with the camera.',
   },
   camera: {
     icon: CameraOff,
-    title: 'Camera access is off',
+    title: 'Camera access is off.',
     message: 'Allow it in Settings to take a photo, or choose one you already have.',
   },
 };
 
 interface PhotoControlsProps {
   door: DoorContext;
+  photoImport: PhotoImport;
   mediaIds: string[];
   onChange: (fields: { mediaIds: string[] }) => void;
 }
 
-export function PhotoControls({ door, mediaIds, onChange }: PhotoControlsProps): ReactElement {
-  const { busySource, deniedSource, hasFailed, importPhoto } = usePhotoImport(door.calendarId, (mediaId) =>
-    onChange({ mediaIds: [mediaId] }),
-  );
+export function PhotoControls({ door, photoImport, mediaIds, onChange }: PhotoControlsProps): ReactElement {
+  const { busySource, deniedSource, hasFailed, importPhoto, clearDenial } = photoImport;
   const hasPhoto = mediaIds.length > 0;
 
   function openPhotoBooth(): void {
@@ -47,7 +46,7 @@ export function PhotoControls({ door, mediaIds, onChange }: PhotoControlsProps):
 
   return (
     <View style={styles.controls}>
-      {deniedSource && <PermissionDenied {...DENIAL_NOTICES[deniedSource]} />}
+      {deniedSource && <PermissionBanner {...DENIAL_NOTICES[deniedSource]} onOpenSettings={clearDenial} />}
       {hasFailed && (
         <Banner
           icon={ImageOff}
@@ -63,7 +62,7 @@ export function PhotoControls({ door, mediaIds, onChange }: PhotoControlsProps):
           variant="secondary"
           isCompact
           isBusy={busySource === 'library'}
-          isDisabled={busySource === 'camera'}
+          isDisabled={busySource === 'camera' || deniedSource === 'library'}
           onPress={() => void importPhoto('library')}
           style={styles.button}
         />
@@ -74,7 +73,7 @@ export function PhotoControls({ door, mediaIds, onChange }: PhotoControlsProps):
           variant="secondary"
           isCompact
           isBusy={busySource === 'camera'}
-          isDisabled={busySource === 'library'}
+          isDisabled={busySource === 'library' || deniedSource === 'camera'}
           onPress={() => void importPhoto('camera')}
           style={styles.button}
         />

@@ -1,6 +1,4 @@
-import { CARD_PALETTES } from '@advent/design/tokens';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { LinearGradient } from 'expo-linear-gradient';
 import Eye from 'lucide-react-native/icons/eye';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useState, type ReactElement } from 'react';
@@ -10,12 +8,14 @@ import { FieldGroup } from '../../../components/field-group';
 import { ColorSwatches } from '../color-swatches';
 import type { FormProps } from '../door-props';
 import { ScratchPreview } from '../previews/scratch-preview';
-import { SHEEN_COLORS, SHEEN_POSITIONS } from '../scratch/foil';
+import { FoilSwatch } from '../scratch/foil-swatch';
 import { ScratchableFoil } from '../scratch/scratchable-foil';
 import { NoteField } from './note-field';
 import { PhotoControls } from './photo-controls';
+import { usePhotoImport } from './use-photo-import';
 
 export function ScratchForm({ door, draft, onChange }: FormProps<'scratch'>): ReactElement {
+  const photoImport = usePhotoImport(door.calendarId, onChange);
   // The card takes touches only during a trial, so that it does not block scrolling otherwise.
   const [trial, setTrial] = useState({ count: 0, isActive: false });
 
@@ -59,6 +59,12 @@ export function ScratchForm({ door, draft, onChange }: FormProps<'scratch'>): Re
           onPress={startTrial}
         />
       )}
+      <NoteField
+        label="Hidden message"
+        placeholder="We’re going to Lisbon in March!"
+        value={draft.text}
+        onChange={onChange}
+      />
       <FieldGroup label="Cover colour">
         <ColorSwatches
           noun="cover"
@@ -68,25 +74,11 @@ export function ScratchForm({ door, draft, onChange }: FormProps<'scratch'>): Re
             setTrial({ count: 0, isActive: false });
             onChange({ coverColor });
           }}
-          renderSwatch={(color, size) => (
-            <LinearGradient
-              colors={SHEEN_COLORS}
-              locations={SHEEN_POSITIONS}
-              start={{ x: 0, y: 0 }}
-              end={{ x: 1, y: 1 }}
-              style={{ width: size, height: size, backgroundColor: CARD_PALETTES[color].base }}
-            />
-          )}
+          renderSwatch={(color, size) => <FoilSwatch color={color} size={size} />}
         />
       </FieldGroup>
-      <NoteField
-        label="Hidden message"
-        placeholder="We’re going to Lisbon in March!"
-        value={draft.text}
-        onChange={onChange}
-      />
       <FieldGroup label="Hidden photo">
-        <PhotoControls door={door} mediaIds={draft.mediaIds} onChange={onChange} />
+        <PhotoControls door={door} photoImport={photoImport} mediaIds={draft.mediaIds} onChange={onChange} />
       </FieldGroup>
     </>
   );

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../runtime-context';
 
-export type PhotoSource = 'library' | 'camera';
+type PhotoSource = 'library' | 'camera';
 
-interface PhotoImport {
+export interface PhotoImport {
   /** The source that is being picked from or imported. */
   busySource: PhotoSource | null;
   deniedSource: PhotoSource | null;
   hasFailed: boolean;
   importPhoto: (source: PhotoSource) => Promise<void>;
+  clearDenial: () => void;
 }
 
-export function usePhotoImport(calendarId: string, onImported: (mediaId: string) => void): PhotoImport {
+export function usePhotoImport(
+  calendarId: string,
+  onImported: (fields: { mediaIds: string[] }) => void,
+): PhotoImport {
   const { services, actions } = useRuntime();
   const [busySource, setBusySource] = useState<PhotoSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
@@ -25,12 +29,12 @@ export function usePhotoImport(calendarId: string, onImported: (mediaId: string)
       const result = await (source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickPhotos(1));
       setDeniedSource(result.status === 'denied' ? source : null);
       const uri = result.status === 'picked' ? result.rawUris[0] : undefined;
-      if (uri) onImported(await actions.addMedia(calendarId, { kind: 'image', uri }));
+      if (uri) onImported({ mediaIds: [await actions.addMedia(calendarId, { kind: 'image', uri })] });
     } catch {
       setHasFailed(true);
     }
     setBusySource(null);
   }
 
-  return { busySource, deniedSource, hasFailed, importPhoto };
+  return { busySource, deniedSource, hasFailed, importPhoto, clearDenial: () => setDeniedSource(null) };
 }

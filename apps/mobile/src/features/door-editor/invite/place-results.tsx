@@ -2,8 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
+import { PermissionBanner } from '../../../components/permission-banner';
 import { List, ListRow } from '../../../components/list';
-import { PermissionDenied } from '../../../components/permission-denied';
 import type { Place } from '../../../services/place-search';
 import type { PlaceSearchState } from './use-place-search';
 
@@ -15,9 +15,9 @@ interface PlaceResultsProps {
 export function PlaceResults({ searchState, onChoose }: PlaceResultsProps): ReactElement | null {
   if (searchState.status === 'denied') {
     return (
-      <PermissionDenied
+      <PermissionBanner
         icon={MapPinOff}
-        title="Location access is off"
+        title="Location access is off."
         message="Your phone needs it to search for places. The name you typed works without it."
       />
     );

@@ -30,7 +30,7 @@ export function CassettePreview({
   const animationPlayState = isPlaying && !isMotionReduced ? 'running' : 'paused';
 
   return (
-    <PreviewStage scene={door.settings.scene} accessibilityLabel="Preview of the voice note" height={236}>
+    <PreviewStage scene={door.settings.scene} accessibilityLabel="Preview of the voice note">
       <View style={styles.cassette}>
         <Artwork markup={CASSETTE} width={CASSETTE_WIDTH} height={CASSETTE_HEIGHT} />
         <View style={styles.label}>

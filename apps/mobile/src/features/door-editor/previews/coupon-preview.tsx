@@ -1,4 +1,3 @@
-import { getDoorColor } from '@advent/design/door-appearance';
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +14,7 @@ const TICKET_OUTLINE =
 const PERFORATION = 'M14 152H266';
 
 export function CouponPreview({ door, draft }: PreviewProps<'coupon'>): ReactElement {
-  const color = getDoorColor(door.settings.cardColor, door.doorIndex, draft.doorStyle);
+  const color = draft.doorStyle?.color ?? 'cranberry';
   const palette = CARD_PALETTES[color];
 
   return (

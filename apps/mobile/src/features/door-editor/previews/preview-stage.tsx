@@ -6,7 +6,7 @@ import { RADII, SCREEN_PADDING } from '../../../theme/metrics';
 
 /** Previews are laid out at this width and scaled down on narrower phones. */
 const LAYOUT_WIDTH = 335;
-const DEFAULT_HEIGHT = 250;
+const DEFAULT_HEIGHT = 236;
 
 export const PREVIEW_SHADOW = '0 12px 24px #00000066';
 
@@ -37,6 +37,12 @@ export function PreviewStage({
 }
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: RADII.card, alignItems: 'center', justifyContent: 'center' },
+  stage: {
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: '#FFFFFF14',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   content: { width: LAYOUT_WIDTH, alignItems: 'center', justifyContent: 'center' },
 });

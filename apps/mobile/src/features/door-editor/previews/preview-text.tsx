@@ -35,6 +35,7 @@ export function PreviewText(props: PreviewTextProps): ReactElement {
       numberOfLines={Math.floor(lineCount / scale)}
       style={[
         { color, fontFamily: FONTS[font], fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },
+        font === 'script' && styles.script,
         isBlank && styles.placeholder,
         props.style,
       ]}
@@ -51,6 +52,8 @@ export function PreviewEyebrow({ text, color }: { text: string; color: string })
 }
 
 const styles = StyleSheet.create({
+  // Caveat's glyphs lean beyond their advance width and would be clipped.
+  script: { paddingHorizontal: 4 },
   placeholder: { opacity: 0.7 },
   eyebrow: { letterSpacing: 1.4, textTransform: 'uppercase' },
 });

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../../components/media-image';
 import type { PreviewProps } from '../door-props';
-import { Foil } from '../scratch/foil';
-import { FOIL_HEIGHT, FOIL_WIDTH } from '../scratch/scratch-geometry';
+import { Foil, FOIL_SIZE } from '../scratch/foil';
 import { PREVIEW_SHADOW, PreviewStage } from './preview-stage';
 import { PreviewText } from './preview-text';
 
@@ -30,22 +29,21 @@ export function ScratchPreview({ door, draft, foil }: ScratchPreviewProps): Reac
               calendarId={door.calendarId}
               mediaId={mediaId}
               size="medium"
-              style={StyleSheet.absoluteFill}
+              contentFit="contain"
+              style={styles.photo}
             />
           )}
           {(hasText || !mediaId) && (
-            <View style={[styles.message, Boolean(mediaId) && styles.messageOnPhoto]}>
-              <PreviewText
-                text={draft.text}
-                placeholder="Your secret goes here"
-                font="display"
-                fontSize={mediaId ? 17 : 27}
-                lineCount={mediaId ? 2 : 4}
-                capacity={36}
-                color={CARD_PALETTES.cranberry.base}
-                style={styles.centered}
-              />
-            </View>
+            <PreviewText
+              text={draft.text}
+              placeholder="Your secret goes here"
+              font="display"
+              fontSize={mediaId ? 17 : 27}
+              lineCount={mediaId ? 2 : 4}
+              capacity={36}
+              color={CARD_PALETTES.cranberry.base}
+              style={styles.centered}
+            />
           )}
           <View style={StyleSheet.absoluteFill}>
             {foil ?? <Foil color={draft.coverColor} scratchPath={SAMPLE_SCRATCH_PATH} />}
@@ -59,22 +57,15 @@ export function ScratchPreview({ door, draft, foil }: ScratchPreviewProps): Reac
 const styles = StyleSheet.create({
   card: { padding: 9, borderRadius: 18, backgroundColor: MATERIAL_COLORS.paper, boxShadow: PREVIEW_SHADOW },
   content: {
-    width: FOIL_WIDTH,
-    height: FOIL_HEIGHT,
+    ...FOIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 22,
+    gap: 6,
+    paddingHorizontal: 22,
+    paddingVertical: 26,
     borderRadius: 10,
     overflow: 'hidden',
   },
-  message: { maxWidth: '100%' },
-  messageOnPhoto: {
-    marginTop: 'auto',
-    marginBottom: 20,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: 6,
-    backgroundColor: MATERIAL_COLORS.paper,
-  },
+  photo: { flex: 1, alignSelf: 'stretch' },
   centered: { textAlign: 'center' },
 });

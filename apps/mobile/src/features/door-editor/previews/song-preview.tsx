@@ -8,9 +8,6 @@ import type { PreviewProps } from '../door-props';
 import { PREVIEW_SHADOW, PreviewStage } from './preview-stage';
 import { PreviewText } from './preview-text';
 
-const SLEEVE_PATTERN_INDEX = 5;
-const SLEEVE_PALETTE = CARD_PALETTES.pine;
-
 const VINYL = wrapSvg(
   '-76 -76 152 152',
   `<circle r="76" fill="#111"/>
@@ -21,12 +18,13 @@ const VINYL = wrapSvg(
 );
 
 export function SongPreview({ door, draft }: PreviewProps<'song'>): ReactElement {
+  const color = draft.doorStyle?.color ?? 'pine';
   return (
     <PreviewStage scene={door.settings.scene} accessibilityLabel="Preview of the song" height={280}>
       <View style={styles.record}>
         <Artwork markup={VINYL} width={152} height={152} style={styles.vinyl} />
         <View style={styles.sleeve}>
-          <DoorPattern color="pine" patternIndex={SLEEVE_PATTERN_INDEX} scene={door.settings.scene} />
+          <DoorPattern color={color} />
           <PreviewText
             text={draft.title}
             placeholder="Your song"
@@ -34,14 +32,14 @@ export function SongPreview({ door, draft }: PreviewProps<'song'>): ReactElement
             fontSize={23}
             lineCount={3}
             capacity={26}
-            color={SLEEVE_PALETTE.text}
+            color={CARD_PALETTES[color].text}
           />
           <PreviewText
             text={draft.artist}
             font="regular"
             fontSize={12}
             lineCount={2}
-            color={SLEEVE_PALETTE.text}
+            color={CARD_PALETTES[color].text}
           />
         </View>
       </View>

@@ -1,11 +1,12 @@
 import { repeatMarkup } from '@advent/design/artwork/svg';
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { CardColor } from '@advent/domain/options';
+import { BRUSH_RADIUS_PIXELS } from '@advent/domain/scratch-coverage';
 import { Canvas, Group, LinearGradient, Path, Rect, vec } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { BRUSH_WIDTH, FOIL_HEIGHT, FOIL_WIDTH } from './scratch-geometry';
+
+export const FOIL_SIZE = { width: 232, height: 216 };
 
 export const SHEEN_COLORS: [string, string, ...string[]] = [
   '#00000024',
@@ -31,13 +32,13 @@ interface FoilProps {
 
 export const Foil = memo(function Foil({ color, scratchPath }: FoilProps): ReactElement {
   return (
-    <Canvas style={styles.canvas}>
+    <Canvas style={FOIL_SIZE}>
       <Group layer>
-        <Rect width={FOIL_WIDTH} height={FOIL_HEIGHT} color={CARD_PALETTES[color].base} />
-        <Rect width={FOIL_WIDTH} height={FOIL_HEIGHT}>
+        <Rect {...FOIL_SIZE} color={CARD_PALETTES[color].base} />
+        <Rect {...FOIL_SIZE}>
           <LinearGradient
             start={vec(0, 0)}
-            end={vec(FOIL_WIDTH, FOIL_HEIGHT)}
+            end={vec(FOIL_SIZE.width, FOIL_SIZE.height)}
             colors={SHEEN_COLORS}
             positions={SHEEN_POSITIONS}
           />
@@ -46,7 +47,7 @@ export const Foil = memo(function Foil({ color, scratchPath }: FoilProps): React
         <Path
           path={scratchPath}
           style="stroke"
-          strokeWidth={BRUSH_WIDTH}
+          strokeWidth={2 * BRUSH_RADIUS_PIXELS}
           strokeCap="round"
           strokeJoin="round"
           blendMode="clear"
@@ -55,5 +56,3 @@ export const Foil = memo(function Foil({ color, scratchPath }: FoilProps): React
     </Canvas>
   );
 });
-
-const styles = StyleSheet.create({ canvas: { width: FOIL_WIDTH, height: FOIL_HEIGHT } });

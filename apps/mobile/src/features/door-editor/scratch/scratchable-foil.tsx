@@ -1,5 +1,11 @@
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { CardColor } from '@advent/domain/options';
+import {
+  createSamplePoints,
+  isRevealThresholdPassed,
+  removeScratchedPoints,
+  type Point,
+} from '@advent/domain/scratch-coverage';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,16 +13,15 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDisabledBackSwipe } from '../../../components/use-disabled-back-swipe';
 import { PreviewText } from '../previews/preview-text';
-import { Foil } from './foil';
-import {
-  createFoilCells,
-  isRevealThresholdPassed,
-  removeScratchedCells,
-  type Point,
-} from './scratch-geometry';
+import { Foil, FOIL_SIZE } from './foil';
 
 // Skia rejects an empty string as path data.
 const EMPTY_PATH = 'M0 0';
+
+function normalizePoint(x: number, y: number): Point {
+  'worklet';
+  return { x: x / FOIL_SIZE.width, y: y / FOIL_SIZE.height };
+}
 
 interface ScratchableFoilProps {
   color: CardColor;
@@ -27,8 +32,8 @@ interface ScratchableFoilProps {
 /** Every finger movement is handled on the UI thread, without a React render. */
 export function ScratchableFoil({ color, isRevealed, onReveal }: ScratchableFoilProps): ReactElement {
   useDisabledBackSwipe();
-  const [initialCells] = useState(createFoilCells);
-  const coveredCells = useSharedValue(initialCells);
+  const [initialPoints] = useState(createSamplePoints);
+  const coveredPoints = useSharedValue(initialPoints);
   const scratchPath = useSharedValue(EMPTY_PATH);
   const lastPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const hintOpacity = useSharedValue(1);
@@ -40,16 +45,17 @@ export function ScratchableFoil({ color, isRevealed, onReveal }: ScratchableFoil
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ x, y }) => {
-      lastPoint.set({ x, y });
+      lastPoint.set(normalizePoint(x, y));
       scratchPath.set(`${scratchPath.get()}M${x} ${y}l0 0`);
       hintOpacity.set(withTiming(0));
     })
     .onUpdate(({ x, y }) => {
-      if (isRevealThresholdPassed(coveredCells.get())) return;
-      coveredCells.set(removeScratchedCells(coveredCells.get(), lastPoint.get(), { x, y }));
-      lastPoint.set({ x, y });
+      if (isRevealThresholdPassed(coveredPoints.get())) return;
+      const segment = { start: lastPoint.get(), end: normalizePoint(x, y) };
+      coveredPoints.set(removeScratchedPoints(coveredPoints.get(), segment, FOIL_SIZE));
+      lastPoint.set(segment.end);
       scratchPath.set(`${scratchPath.get()}L${x} ${y}`);
-      if (isRevealThresholdPassed(coveredCells.get())) scheduleOnRN(onReveal);
+      if (isRevealThresholdPassed(coveredPoints.get())) scheduleOnRN(onReveal);
     });
 
   const foilStyle = useAnimatedStyle(() => ({ opacity: withTiming(isRevealed ? 0 : 1) }));
@@ -62,7 +68,7 @@ export function ScratchableFoil({ color, isRevealed, onReveal }: ScratchableFoil
           <Foil color={color} scratchPath={scratchPath} />
           <Animated.View style={[styles.hint, hintStyle]}>
             <PreviewText
-              text="scratch me "
+              text="scratch me"
               font="script"
               fontSize={32}
               lineCount={1}

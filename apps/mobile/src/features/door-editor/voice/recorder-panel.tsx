@@ -61,7 +61,7 @@ export function RecorderPanel({ recording }: { recording: VoiceRecording }): Rea
 
 const useStyles = createStyles((colors) => ({
   panel: { alignItems: 'center', gap: 8, paddingTop: 4 },
-  meter: { flexDirection: 'row', marginVertical: 6, paddingHorizontal: 20 },
+  meter: { alignSelf: 'stretch', flexDirection: 'row', marginVertical: 6, paddingHorizontal: 20 },
   button: {
     width: 84,
     height: 84,

@@ -4,16 +4,16 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
-import { PermissionDenied } from '../../../components/permission-denied';
+import { PermissionBanner } from '../../../components/permission-banner';
 import type { RecordingOutcome } from './use-voice-recording';
 
 export function RecordingNotice({ outcome }: { outcome: RecordingOutcome }): ReactElement {
   switch (outcome) {
     case 'denied':
       return (
-        <PermissionDenied
+        <PermissionBanner
           icon={MicOff}
-          title="Microphone access is off"
+          title="Microphone access is off."
           message="A voice note needs the microphone. Allow it in Settings, then tap record again."
         />
       );
