@@ -12,6 +12,9 @@ export const PREVIEW_DIRECTORY = process.env.APP_PREVIEW_DIRECTORY ?? join(DEV_A
 /** Expo's CLI otherwise contacts its servers, and downloads a debugger, before it starts. */
 export const EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
+/** Valid example values for the variables that the production app's config requires. */
+export const RELEASE_VARIABLES = { API_URL: 'https://advent.example.com', APP_ID: 'com.example.advent' };
+
 /** Runs Expo's CLI, and throws unless it succeeds. */
 export function runExpo(
   projectDirectory: string,

@@ -20,7 +20,11 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   );
   return {
     ...config,
-    ios: { ...config.ios, bundleIdentifier: appId },
+    ios: {
+      ...config.ios,
+      bundleIdentifier: appId,
+      infoPlist: { ...config.ios?.infoPlist, NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    },
     android: { ...config.android, package: appId },
     extra: { ...config.extra, apiUrl },
   };

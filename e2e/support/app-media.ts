@@ -1,12 +1,8 @@
-import { drawSamplePhoto } from '@advent/design/artwork/sample-photo';
-import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
+import { createDemoPhoto } from '../../apps/server/dev/demos/demo-images';
+import { readVoiceFixture } from '../../apps/server/dev/voice-fixture';
 
 export function createPhoto(variant: number, width = 900, height = 900) {
-  return sharp(Buffer.from(drawSamplePhoto(variant, width, height)))
-    .resize(width, height)
-    .jpeg()
-    .toBuffer();
+  return createDemoPhoto(variant, width, height);
 }
 
 export async function createPhotoUri(variant: number, width?: number, height?: number) {
@@ -14,6 +10,5 @@ export async function createPhotoUri(variant: number, width?: number, height?: n
 }
 
 export async function readVoiceNoteUri() {
-  const path = new URL('../../apps/server/dev/fixtures/voice-note.m4a', import.meta.url);
-  return `data:audio/mp4;base64,${await readFile(path, 'base64')}`;
+  return `data:audio/mp4;base64,${(await readVoiceFixture()).toString('base64')}`;
 }

@@ -1,8 +1,7 @@
-import { test as baseTest } from '@playwright/test';
 import { preview } from 'vite';
 import { PREVIEW_DIRECTORY } from '../../scripts/expo-project';
 import { AppPreview } from './app-preview';
-import { startDevServer } from './app-server';
+import { test as baseTest } from './fixtures';
 
 export { expect } from '@playwright/test';
 
@@ -10,12 +9,8 @@ const START_TIME = '2026-11-20T10:00:00Z';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Runs the export of `npm run build:preview` in the viewport of a phone with a notch. */
-export const test = baseTest.extend<{ app: AppPreview }, { previewOrigin: string; serverOrigin: string }>({
-  viewport: { width: 390, height: 844 },
+export const test = baseTest.extend<{ app: AppPreview }, { previewOrigin: string }>({
   deviceScaleFactor: 2,
-  hasTouch: true,
-  locale: 'en-GB',
-  timezoneId: 'Europe/London',
   previewOrigin: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, use) => {
@@ -29,19 +24,10 @@ export const test = baseTest.extend<{ app: AppPreview }, { previewOrigin: string
     },
     { scope: 'worker' },
   ],
-  serverOrigin: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
-    async ({}, use) => {
-      const server = await startDevServer();
-      await use(server.origin);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-  app: async ({ page, previewOrigin, serverOrigin }, use) => {
+  app: async ({ page, previewOrigin, server }, use) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    const app = new AppPreview(page, previewOrigin, serverOrigin);
+    const app = new AppPreview(page, previewOrigin, server.origin);
     await app.setTime(START_TIME);
     await use(app);
   },

@@ -1,8 +1,9 @@
 import { instantSchema } from '@advent/domain/schemas/fields';
 import cors from '@fastify/cors';
 import { z } from 'zod';
-import type { App } from '../src/app-context';
+import type { App, AppDependencies } from '../src/app-context';
 import { formatInstant } from '../src/clock';
+import { purgeExpiredData } from '../src/features/retention/purge-expired-data';
 import type { AdjustableClock } from './adjustable-clock';
 
 const clockSchema = z.object({ now: instantSchema });
@@ -26,4 +27,12 @@ export function registerClockRoute(app: App, clock: AdjustableClock): void {
       return { now: formatInstant(clock.getTime()) };
     },
   );
+}
+
+/** Runs the purge job at once, because its schedule follows the system clock. */
+export function registerPurgeRoute(app: App, dependencies: AppDependencies): void {
+  app.post('/dev/purge', { schema: { operationId: 'runPurge' } }, async (_request, reply) => {
+    await purgeExpiredData({ ...dependencies, logger: app.log, signal: new AbortController().signal });
+    return reply.code(204).send();
+  });
 }

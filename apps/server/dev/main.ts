@@ -7,7 +7,7 @@ import { createPolledNotificationSender } from '../src/features/events/polled-no
 import { startServer } from '../src/start-server';
 import { createAdjustableClock } from './adjustable-clock';
 import { seedDemoCalendars } from './demos/seed-demo-calendars';
-import { allowBrowserPreview, registerClockRoute } from './dev-routes';
+import { allowBrowserPreview, registerClockRoute, registerPurgeRoute } from './dev-routes';
 import { FakePurchaseVerifier } from './fake-purchase-verifier';
 
 const devVariables = z
@@ -33,6 +33,7 @@ const dependencies = {
 const app = await createApp(dependencies);
 await allowBrowserPreview(app);
 registerClockRoute(app, clock);
+registerPurgeRoute(app, dependencies);
 
 const demos = devVariables.SEED_DEMOS ? await seedDemoCalendars(app, dependencies) : [];
 const address = await startServer(app, dependencies);

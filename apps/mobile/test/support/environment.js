@@ -24,6 +24,9 @@ async function startServer() {
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // A killed app leaves its timeouts pending, and they must not delay the worker's exit.
+    const { setTimeout } = this.global;
+    this.global.setTimeout = (...args) => setTimeout(...args).unref();
     this.global.CanvasKit = await (canvasKit ??= initCanvasKit());
     this.global.testHost = { fetch, sharp, getServerAddress: () => (serverAddress ??= startServer()) };
   }

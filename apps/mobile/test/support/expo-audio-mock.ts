@@ -1,4 +1,5 @@
 import type { RecordingStatus } from 'expo-audio';
+import { VOICE_NOTE_URI } from './test-media';
 
 // Models expo-audio's native recorder: it stops by itself only when given `forDuration`,
 // its duration resets to 0 on stop, and an interruption pauses it without an event.
@@ -36,7 +37,7 @@ export class MockAudioRecorder {
 
   async stop() {
     this.pause();
-    this.finish({ hasError: false, error: null, url: 'file:///cache/recording.m4a' });
+    this.finish({ hasError: false, error: null, url: VOICE_NOTE_URI });
   }
 
   fail(error: string) {
@@ -55,7 +56,7 @@ export class MockAudioRecorder {
       isRecording: this.isRecording,
       durationMillis: durations[this.state],
       metering: -25,
-      url: 'file:///cache/recording.m4a',
+      url: VOICE_NOTE_URI,
     };
   }
 

@@ -12,8 +12,10 @@ export function createKillableServices(services: Services) {
 
   function guardMethods<T extends object>(service: T): T {
     return new Proxy(service, {
-      get: (target, name) =>
-        name === 'getUri' ? Reflect.get(target, name) : guardCall(Reflect.get(target, name)),
+      get(target, name) {
+        const method = Reflect.get(target, name) as (...args: unknown[]) => Promise<unknown>;
+        return name === 'getUri' ? method : guardCall(method);
+      },
     });
   }
 

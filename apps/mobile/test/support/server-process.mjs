@@ -13,5 +13,6 @@ Object.assign(process.env, {
   PORT: '0',
   DATA_DIRECTORY: dataDirectory,
   SEED_DEMOS: 'false',
+  RATE_LIMIT_PER_CLIENT: '60000',
 });
 await import('../../../server/dev/main.ts');

@@ -45,8 +45,8 @@ export async function createTestDevice({ now = '2026-11-20T10:00:00Z', timeZone 
     killTasks = [];
   }
 
-  /** Kills the previous process and loads a new one, without screens and with the sync stopped. */
-  async function loadRuntime(timings = TEST_TIMINGS) {
+  /** Kills the previous process and creates a new one. */
+  function createUnloadedRuntime(timings = TEST_TIMINGS) {
     kill();
     const process = createKillableServices(services);
     const runtime = createRuntime(process.services, timings);
@@ -57,6 +57,12 @@ export async function createTestDevice({ now = '2026-11-20T10:00:00Z', timeZone 
       mutations: { ...mutations, gcTime: Infinity },
     });
     killTasks.push(process.kill);
+    return runtime;
+  }
+
+  /** Restarts the app without screens and with the sync stopped. */
+  async function loadRuntime(timings = TEST_TIMINGS) {
+    const runtime = createUnloadedRuntime(timings);
     await runtime.load();
     return runtime;
   }
@@ -77,6 +83,7 @@ export async function createTestDevice({ now = '2026-11-20T10:00:00Z', timeZone 
     callServer,
     setTime,
     kill,
+    createUnloadedRuntime,
     loadRuntime,
     startRuntime,
     onKill: (task: () => void) => void killTasks.push(task),

@@ -1,3 +1,4 @@
+import { ERROR_STATUS_CODES, type ErrorCode } from '@advent/domain/error-codes';
 import { host } from './test-host';
 import { TestSignal } from './test-signal';
 
@@ -7,16 +8,26 @@ type Handler = (send: () => Promise<Response>, signal: AbortSignal | null | unde
 export class TestNetwork {
   readonly online = new TestSignal();
   readonly requests: string[] = [];
+  private readonly responses: Promise<Response>[] = [];
   private rules: { pattern: RegExp; handler: Handler }[] = [];
 
   fetch = async (url: string, init: RequestInit): Promise<Response> => {
     if (!this.online.getValue()) throw new TypeError('Network request failed');
     const request = `${init.method ?? 'GET'} ${url.replace(/^http:\/\/[^/]+/, '')}`;
     this.requests.push(request);
-    const send = () => host.fetch(url, init);
+    const send = () => {
+      const response = host.fetch(url, init);
+      this.responses.push(response);
+      return response;
+    };
     const rule = this.rules.find(({ pattern }) => pattern.test(request));
     return rule ? rule.handler(send, init.signal) : send();
   };
+
+  /** Resolves once the server has answered every request sent so far. */
+  waitUntilIdle() {
+    return Promise.allSettled(this.responses);
+  }
 
   /** Returns the function that removes the rule. */
   intercept(pattern: RegExp, handler: Handler) {
@@ -33,6 +44,15 @@ export class TestNetwork {
       if (stage === 'response') await send();
       throw new TypeError('Network request failed');
     });
+  }
+
+  /** Answers matching requests with the error `code`. */
+  refuse(pattern: RegExp, code: ErrorCode) {
+    const body = JSON.stringify({ code, message: 'refused by the test' });
+    return this.intercept(
+      pattern,
+      async () => ({ status: ERROR_STATUS_CODES[code], text: async () => body }) as Response,
+    );
   }
 
   /** Holds the next matching request, or its response, until `release` is called or it is aborted. */

@@ -20,7 +20,7 @@ const GRID_DEMO = {
   firstShowcaseIndex: 0,
 } as const;
 const GATE_DEMO = { ...GRID_DEMO, label: 'secret answer “Paris”', shareToken: 'DemoGate00000000000000' };
-const DEMOS = [
+export const DEMOS = [
   GRID_DEMO,
   {
     label: 'film',
