@@ -1,10 +1,10 @@
 import { TEXT_LIMITS } from '@advent/domain/limits';
-import { useNavigation } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/banner';
 import { TextField } from '../../components/text-field';
+import { useDisabledBackSwipe } from '../../components/use-disabled-back-swipe';
 import { useRuntime } from '../../runtime-context';
 import type { DoorDraftOf, Stroke } from '../../store/door-draft';
 import { useDoor } from '../../store/hooks';
@@ -17,15 +17,6 @@ import { useDrawingExport } from './use-drawing-export';
 type HandwritingDraft = DoorDraftOf<'handwriting'>;
 
 const BLANK_DRAFT: HandwritingDraft = { type: 'handwriting', text: '', mediaIds: [], strokes: [] };
-
-/** On iOS 26 the back swipe starts anywhere on the screen, so a stroke to the right could trigger it. */
-function useDisabledBackSwipe(): void {
-  const navigation = useNavigation();
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
-}
 
 interface HandwritingFormProps {
   calendarId: string;

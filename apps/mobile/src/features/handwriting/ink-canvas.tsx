@@ -40,7 +40,7 @@ export const InkCanvas = memo(function InkCanvas(props: InkCanvasProps): ReactEl
     <Paper onLayout={(event) => setPaperScale(event.nativeEvent.layout.width / PAPER_SIZE.width)}>
       {strokes.length === 0 && (
         <Text variant="script" isCentered aria-hidden maxFontSizeMultiplier={1.2} style={styles.hint}>
-          Write or draw with your finger
+          Write or draw here
         </Text>
       )}
       <GestureDetector gesture={gesture}>

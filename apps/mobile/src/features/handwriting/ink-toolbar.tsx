@@ -41,7 +41,9 @@ export function InkToolbar({
             isSelected={color === pen.color}
             onPress={() => onPenChange({ ...pen, color })}
           >
-            <View style={[styles.sample, { backgroundColor: color }]} />
+            <View style={styles.sample}>
+              <View style={[styles.inkDot, { backgroundColor: color }]} />
+            </View>
           </Swatch>
         ))}
       </View>
@@ -95,4 +97,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: MATERIAL_COLORS.paper,
   },
+  inkDot: { flex: 1, margin: 2, borderRadius: SWATCH_SIZE / 2 },
 }));

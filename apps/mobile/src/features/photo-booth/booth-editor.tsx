@@ -10,6 +10,7 @@ import { navigateBack } from '../../components/navigate-back';
 import type { ImageFile } from '../../components/render-offscreen';
 import { Screen } from '../../components/screen';
 import { Skeleton } from '../../components/skeleton';
+import { Text } from '../../components/text';
 import { FONT_ASSETS, FONTS } from '../../theme/fonts';
 import { EmptyBooth } from './empty-booth';
 import { MAX_PHOTO_COUNT } from './model/composition';
@@ -99,6 +100,7 @@ export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): React
         {photoCount === 0 && isLoading && (
           <View accessible role="progressbar" aria-label="Opening photos" style={styles.loading}>
             <Skeleton width={200} height={260} borderRadius={4} />
+            <Text color="textMuted">Warming up the booth…</Text>
           </View>
         )}
         {photoCount > 0 && (
@@ -121,6 +123,6 @@ export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): React
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0, gap: 0 },
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
   inert: { pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import { STICKERS } from '@advent/design/stickers/catalog';
 import { memo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { Touchable } from '../../../components/touchable';
 import { useServices } from '../../../services/use-services';
 import { createStyles } from '../../../theme/create-styles';
@@ -7,7 +8,7 @@ import { RADII } from '../../../theme/metrics';
 import { addSticker } from '../model/edits';
 import type { EditComposition } from '../model/use-composition-history';
 import { StickerPicture } from './sticker-picture';
-import { ToolRow } from './tool-row';
+import { TOOL_ROW_STYLE } from './tool-row';
 
 interface StickerToolProps {
   onEdit: EditComposition;
@@ -18,10 +19,15 @@ export const StickerTool = memo(function StickerTool({ onEdit, onSelect }: Stick
   const styles = useStyles();
   const { createId } = useServices();
   return (
-    <ToolRow>
-      {STICKERS.map((sticker, artworkIndex) => (
+    <FlatList
+      horizontal
+      data={STICKERS}
+      keyExtractor={(sticker) => sticker.label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.tray}
+      contentContainerStyle={TOOL_ROW_STYLE}
+      renderItem={({ item: sticker, index: artworkIndex }) => (
         <Touchable
-          key={sticker.label}
           accessibilityLabel={`Add sticker: ${sticker.label}`}
           haptic="impact"
           style={styles.tile}
@@ -33,11 +39,12 @@ export const StickerTool = memo(function StickerTool({ onEdit, onSelect }: Stick
         >
           <StickerPicture sticker={sticker} size={60} />
         </Touchable>
-      ))}
-    </ToolRow>
+      )}
+    />
   );
 });
 
 const useStyles = createStyles((colors) => ({
+  tray: { flexGrow: 0 },
   tile: { padding: 6, marginLeft: 4, borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
 }));
