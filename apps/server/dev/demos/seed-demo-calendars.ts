@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '../../src/clock';
 import { updateCalendar } from '../../src/features/calendars/calendar-queries';
 import { computePurgeAt } from '../../src/features/calendars/calendar-state';
 import { getCalendarDirectory } from '../../src/features/media/media-paths';
+import { hashSecret } from '../../src/security/hash';
 import type { AdjustableClock } from '../adjustable-clock';
 import { CreatorClient, RecipientClient, type ApiResponse } from '../api-clients';
 import { createDemoDoors, createDemoMedia, DEMO_TIME_ZONE, type DemoMedia } from './demo-doors';
@@ -47,6 +48,8 @@ async function deletePreviousDemo(
   { database, config }: DemoDependencies,
   { shareToken }: Demo,
 ): Promise<void> {
+  // A demo reuses its token, so the tombstone of an earlier deletion would block the next one.
+  await database.deleteFrom('tombstones').where('shareTokenHash', '=', hashSecret(shareToken)).execute();
   const calendar = await database
     .deleteFrom('calendars')
     .where('shareToken', '=', shareToken)

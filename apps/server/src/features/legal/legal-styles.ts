@@ -9,8 +9,8 @@ export const BODY_FONT_PATH = '/legal/figtree.woff2';
 const colors = THEME_COLORS.dark;
 const { skyColors, groundColor } = SCENE_THEMES.winter;
 
-function convertToCssUrl(svg: string): string {
-  return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
+export function convertToDataUrl(svg: string): string {
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
 }
 
 export const LEGAL_STYLES = `
@@ -24,14 +24,14 @@ body {
   font: 1.0625rem/1.65 Figtree, system-ui, sans-serif;
   overflow-wrap: anywhere;
   background:
-    ${convertToCssUrl(drawSceneIllustration('winter', groundColor))} bottom center / 390px 150px repeat-x,
+    url("${convertToDataUrl(drawSceneIllustration('winter', groundColor))}") bottom center / 390px 150px repeat-x,
     linear-gradient(${skyColors[0]}, ${colors.background} 60%, ${skyColors[1]});
 }
 header {
   margin: 0 -24px;
   padding: 56px 24px 32px;
   text-align: center;
-  background: ${convertToCssUrl(drawStarField(780, 340))} top center / 780px 340px repeat-x;
+  background: url("${convertToDataUrl(drawStarField(390, 180))}") top center / 390px 180px repeat-x;
 }
 header svg { width: 72px; height: 72px; }
 header p { max-width: 28rem; margin: 12px auto 0; color: ${colors.textMuted}; }

@@ -47,7 +47,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'When things are deleted',
       paragraphs: [
         `A sent calendar is deleted ${RETENTION_DAYS} days after its last door, or after it was sent if that is later. A kept calendar stays until everyone who kept it has deleted it. A draft is deleted from our server after ${IDLE_DRAFT_DAYS} days without a change, and a photo or recording that no door uses after ${UNREFERENCED_MEDIA_DAYS} days.`,
-        `Deleted things can remain in our backups for up to ${BACKUP_RETENTION_DAYS} more days. After that, all we have is the record of the purchase, the calendar’s random number and a fingerprint of its link, which lets the link say that the calendar has ended.`,
+        `Deleted things can remain in our backups for up to ${BACKUP_RETENTION_DAYS} more days. After that, all we have is the record of the purchase, the calendar’s random number, and fingerprints of its maker’s key and of its link, so that the link can say that the calendar has ended.`,
       ],
     },
     {

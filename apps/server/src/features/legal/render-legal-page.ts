@@ -2,7 +2,7 @@ import { drawMoon } from '@advent/design/artwork/moon';
 import escapeHtml from 'escape-html';
 import type { Config } from '../../config';
 import type { LegalDocument, LegalSection } from './legal-document';
-import { LEGAL_STYLES } from './legal-styles';
+import { convertToDataUrl, LEGAL_STYLES } from './legal-styles';
 import { PRIVACY_POLICY } from './privacy-policy';
 import { TERMS_OF_USE } from './terms-of-use';
 
@@ -40,6 +40,7 @@ export function renderLegalPage(document: LegalDocument, contact: Config['operat
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
+<link rel="icon" href="${convertToDataUrl(drawMoon())}">
 <style>${LEGAL_STYLES}</style>
 </head>
 <body>

@@ -14,7 +14,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'What you buy',
       paragraphs: [
         `Sending is a one-time purchase for one calendar. It gives you a private link that works until ${RETENTION_DAYS} days after the last door, or after you send it if that is later.`,
-        'Keeping is a second, optional purchase for one calendar. It removes the deletion date for as long as this service runs, and lets you offer the recipient a copy of their own. Once they have kept it, only they can delete their copy.',
+        'Keeping is a second, optional purchase for one calendar. It removes the deletion date for as long as this service runs, and lets you offer the recipient a copy of their own. Once they have kept it, deleting yours leaves theirs.',
         'If a payment arrives for a calendar that cannot use it, it becomes a credit, and your next purchase of the same kind uses it first.',
       ],
     },
