@@ -107,7 +107,7 @@
   }
 
   .header[data-layout='tree'] {
-    padding-bottom: 140px;
+    padding-bottom: min(38lvh, 340px);
 
     & .title[data-long='false'] {
       font-size: 4.25rem;

@@ -29,6 +29,7 @@ export function CalendarHeader(): VNode {
           For <bdi>{calendar.recipientName}</bdi>
         </p>
         <h1
+          tabIndex={-1}
           class={`display ${styles.title}`}
           dir="auto"
           data-long={calendar.title.length > LONG_TITLE_LENGTH}

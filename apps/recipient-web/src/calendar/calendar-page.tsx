@@ -52,6 +52,8 @@ export function CalendarPage(): VNode {
   function leaveEnvelope(): void {
     writeStoredValue('envelope-opened', 'true');
     setIsSealed(false);
+    // The focused button is about to be removed, which would leave a screen reader without a position.
+    requestAnimationFrame(() => document.querySelector('h1')?.focus({ preventScroll: true }));
   }
 
   if (isSealed) return <EnvelopeScreen onOpened={leaveEnvelope} />;

@@ -14,6 +14,8 @@ export interface DoorTile {
   status: DoorStatus;
   label: string;
   color: CardColor;
+  /** False when the color comes from the default mix. */
+  isColorChosen: boolean;
   pattern: PatternName;
   motion: DoorMotion | undefined;
   isHighlighted: boolean;
@@ -45,6 +47,7 @@ export function useDoorTiles(): DoorTile[] {
       status,
       label: `Door ${door.index}, ${description}`,
       color: getDoorColor(calendar.cardColor, door.index, door.doorStyle),
+      isColorChosen: calendar.cardColor !== 'mixed' || door.doorStyle?.color !== undefined,
       pattern: getDoorPattern(calendar.scene, door.index),
       motion: animation?.doorIndex === door.index ? animation.motion : undefined,
       isHighlighted: door === nextReadyDoor && !isPreview,

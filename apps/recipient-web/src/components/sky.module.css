@@ -9,7 +9,7 @@
   z-index: -1;
   background:
     var(--artwork-stars) top / 390px 844px,
-    radial-gradient(max(120%, 500px) 70% at 50% 48%, var(--scene-horizon), var(--scene-zenith));
+    radial-gradient(120% 80% at 50% 48%, var(--scene-horizon), var(--scene-zenith));
 }
 
 .particles {

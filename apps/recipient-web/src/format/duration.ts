@@ -1,10 +1,10 @@
-export interface DurationPart {
+interface DurationPart {
   value: number;
   unit: 'day' | 'hour' | 'minute' | 'second';
 }
 
 /** Days, hours, minutes and seconds. Rounds up, so zero appears only once the time has elapsed. */
-export function splitDuration(durationMs: number): DurationPart[] {
+function splitDuration(durationMs: number): DurationPart[] {
   const totalSeconds = Math.ceil(durationMs / 1000);
   return [
     { value: Math.floor(totalSeconds / 86_400), unit: 'day' },

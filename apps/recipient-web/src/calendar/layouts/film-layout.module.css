@@ -2,8 +2,15 @@
   display: grid;
   align-content: start;
   gap: 15px;
-  padding-block: 20px 32px;
+  padding-top: 20px;
   container-type: inline-size;
+
+  &::after {
+    content: '';
+    aspect-ratio: 390 / 150;
+    margin-block: 12px -1px;
+    background: var(--scene-illustration) bottom / 100% no-repeat;
+  }
 }
 
 /* 1em is a third of a frame's width. */
@@ -147,8 +154,16 @@
 
 @media (min-width: 1000px) {
   .film {
-    gap: 22px;
+    gap: 14px;
     padding: 0;
+
+    &::after {
+      content: none;
+    }
+  }
+
+  .frame {
+    height: clamp(2em, (min(100lvh - 144px, 720px) + 14px) / var(--strip-count) - 54px, 3em);
   }
 
   .strip {

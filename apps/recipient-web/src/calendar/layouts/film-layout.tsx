@@ -1,5 +1,4 @@
 import type { VNode } from 'preact';
-import { useCalendar } from '../../state/page-context';
 import { useWindowValue } from '../../state/use-window-value';
 import { DoorButton } from '../door-button';
 import { DoorThumbnail } from '../door-thumbnail';
@@ -13,15 +12,13 @@ function readFramesPerStrip(): number {
 }
 
 function FilmFrame({ tile }: { tile: DoorTile }): VNode {
-  const { cardColor } = useCalendar();
   const { door } = tile;
-  const isTinted = cardColor !== 'mixed' || door.doorStyle?.color !== undefined;
   return (
     <DoorButton tile={tile} class={styles.frame} style={{ '--leak-position': `${(door.index * 37) % 100}%` }}>
       <span class={styles.print}>
         <DoorThumbnail door={door} />
       </span>
-      <span class={`display ${styles.negative}`} data-tinted={isTinted}>
+      <span class={`display ${styles.negative}`} data-tinted={tile.isColorChosen}>
         {door.index}
         {tile.isHighlighted && <span class={styles.prompt}>open me</span>}
       </span>
@@ -38,7 +35,7 @@ export function FilmLayout(): VNode {
     tiles.slice(index * framesPerStrip, (index + 1) * framesPerStrip),
   );
   return (
-    <div class={styles.film} style={{ '--frame-count': framesPerStrip }}>
+    <div class={styles.film} style={{ '--frame-count': framesPerStrip, '--strip-count': strips.length }}>
       {strips.map((stripTiles, index) => (
         <div key={index} class={styles.strip}>
           {stripTiles.map((tile) => (

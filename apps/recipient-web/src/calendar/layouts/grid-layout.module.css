@@ -111,7 +111,11 @@
 .star {
   width: 1.05em;
   height: 1.05em;
-  color: var(--card-accent);
+  color: var(--gold-text);
+}
+
+:is([data-card-color='cream'], [data-card-color='blush'], [data-card-color='gold']) .star {
+  color: var(--ink-accent);
 }
 
 .wide > .flap {

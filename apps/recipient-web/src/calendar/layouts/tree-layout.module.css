@@ -88,6 +88,10 @@
   filter: drop-shadow(0 0 1.5px #f6d9a0);
 }
 
+[data-card-color='cream'] > .ornament {
+  filter: drop-shadow(0 1px 1px #0007);
+}
+
 .index {
   position: absolute;
   inset: 47% 0 auto;
@@ -196,6 +200,19 @@
 
 /* The whole tree fits the viewport's height. */
 @media (min-width: 1000px) {
+  /* The scene stands behind the hills, under the title. */
+  .tree::after {
+    content: '';
+    position: absolute;
+    top: 38.6em;
+    right: calc(100% + 5em);
+    z-index: -1;
+    width: 46em;
+    height: 17.7em;
+    background: var(--scene-illustration) 0 / 100%;
+    mask: linear-gradient(90deg, #0000, #000 9% 91%, #0000);
+  }
+
   .container {
     max-width: clamp(390px, (100lvh - 12px) * 39 / 70, 640px);
   }

@@ -1,4 +1,5 @@
 import { getCyclicItem } from '@advent/design/cyclic-item';
+import type { CardColor } from '@advent/domain/options';
 import { Check } from 'lucide-preact';
 import type { VNode } from 'preact';
 import { useCalendar } from '../../state/page-context';
@@ -7,15 +8,16 @@ import { useDoorTiles, type DoorTile } from '../door-tiles';
 import styles from './tree-layout.module.css';
 import { computeTreeSlots, type TreeSlot } from './tree-slots';
 
+/** Pine disappears against foliage and cream against snow, so they appear there only by the creator's choice. */
+function getContrastingColor({ color, door }: DoorTile, slot: TreeSlot): CardColor {
+  const isOnGround = slot.defaultShape === 'gift';
+  const lacksContrast = color === 'pine' || (color === 'cream' && isOnGround);
+  return lacksContrast ? getCyclicItem<CardColor>(['gold', 'cranberry'], door.index) : color;
+}
+
 function TreeDoor({ tile, slot }: { tile: DoorTile; slot: TreeSlot }): VNode {
-  const { cardColor } = useCalendar();
   const { door } = tile;
-  // Pine disappears against the foliage, so it hangs there only when the creator chose it.
-  const isPineByDefault = tile.color === 'pine' && cardColor === 'mixed' && !door.doorStyle?.color;
-  const color =
-    isPineByDefault && slot.defaultShape !== 'gift'
-      ? getCyclicItem(['gold', 'cranberry'] as const, door.index)
-      : tile.color;
+  const color = tile.isColorChosen ? tile.color : getContrastingColor(tile, slot);
   return (
     <DoorButton
       tile={{ ...tile, color }}

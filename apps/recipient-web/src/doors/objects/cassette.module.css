@@ -40,7 +40,7 @@
   text-align: center;
 
   &[data-long='true'] {
-    font-size: 5.6cqw;
+    font-size: 5.2cqw;
   }
 }
 

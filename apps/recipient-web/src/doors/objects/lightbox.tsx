@@ -1,5 +1,6 @@
 import type { Media } from '@advent/domain/schemas/media';
 import type { VNode } from 'preact';
+import { useLayoutEffect, useRef } from 'preact/hooks';
 import { getImageUrl } from '../../api/media-url';
 import { CloseButton, useModalDialog } from '../../components/overlay';
 import styles from './lightbox.module.css';
@@ -13,6 +14,9 @@ interface LightboxProps {
 /** The full-size image. A panorama or a photo-booth strip scrolls instead of shrinking to a sliver. */
 export function Lightbox({ media, alt, aspectRatio }: LightboxProps): VNode {
   const dialogRef = useModalDialog();
+  const imageRef = useRef<HTMLImageElement>(null);
+  useLayoutEffect(() => imageRef.current?.scrollIntoView({ block: 'nearest', inline: 'center' }), []);
+
   return (
     <dialog ref={dialogRef} class={styles.lightbox} aria-label="Enlarged picture">
       <div class={styles.close}>
@@ -20,6 +24,7 @@ export function Lightbox({ media, alt, aspectRatio }: LightboxProps): VNode {
       </div>
       <div class={styles.viewport} tabIndex={0} role="group" aria-label="Picture">
         <img
+          ref={imageRef}
           src={media.url}
           alt={alt}
           style={{ '--aspect-ratio': aspectRatio, backgroundImage: `url("${getImageUrl(media, 'medium')}")` }}

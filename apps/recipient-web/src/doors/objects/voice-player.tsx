@@ -32,7 +32,10 @@ export function VoicePlayer({ media, title }: VoicePlayerProps): VNode {
   function togglePlayback(): void {
     const audio = audioRef.current;
     if (!audio) return;
-    if (isActive) return audio.pause();
+    if (isActive) {
+      audio.pause();
+      return;
+    }
     if (playbackState === 'failed') audio.load();
     // play() also rejects when pause() interrupts it; real failures arrive as the error event.
     audio.play().catch(() => undefined);

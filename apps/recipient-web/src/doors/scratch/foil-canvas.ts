@@ -1,5 +1,5 @@
 import type { CardPalette } from '@advent/design/tokens';
-import { BRUSH_RADIUS_PIXELS, type Segment, type Size } from './coverage';
+import { BRUSH_RADIUS_PIXELS, type Segment, type Size } from '@advent/domain/scratch-coverage';
 
 const SPARKLE_SPACING = 44;
 const SPARKLE_PATH = 'M0-6Q0 0 6 0Q0 0 0 6Q0 0-6 0Q0 0 0-6Z';

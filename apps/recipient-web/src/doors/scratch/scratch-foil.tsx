@@ -1,12 +1,18 @@
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { CardColor } from '@advent/domain/options';
+import {
+  createSamplePoints,
+  isRevealThresholdPassed,
+  removeScratchedPoints,
+  type Point,
+  type Segment,
+  type Size,
+} from '@advent/domain/scratch-coverage';
 import type { TargetedPointerEvent, VNode } from 'preact';
-import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks';
-import { createCoverageTracker, type Point, type Segment, type Size } from './coverage';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { drawFoil, eraseSegment } from './foil-canvas';
 import styles from './scratch-foil.module.css';
 
-const CLEAR_THRESHOLD = 0.6;
 const MAX_FLAKE_COUNT = 24;
 
 interface ScratchFoilProps {
@@ -34,7 +40,7 @@ export function ScratchFoil({ color, isCleared, onClear }: ScratchFoilProps): VN
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const segments = useRef<Segment[]>([]);
   const previousPoint = useRef<Point>(null);
-  const trackCoverage = useMemo(createCoverageTracker, []);
+  const coveredPoints = useRef(createSamplePoints());
   const [flakes, setFlakes] = useState<(Point & { id: number })[]>([]);
 
   // A phone's address bar resizes the canvas, which clears it.
@@ -62,7 +68,8 @@ export function ScratchFoil({ color, isCleared, onClear }: ScratchFoilProps): VN
     segments.current.push(segment);
     eraseSegment(context, size, segment);
     setFlakes([...flakes.slice(1 - MAX_FLAKE_COUNT), { ...end, id: segments.current.length }]);
-    if (trackCoverage(segment, size) > CLEAR_THRESHOLD) onClear();
+    coveredPoints.current = removeScratchedPoints(coveredPoints.current, segment, size);
+    if (isRevealThresholdPassed(coveredPoints.current)) onClear();
   }
 
   function startStroke(event: TargetedPointerEvent<HTMLCanvasElement>): void {
