@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen';
 import { useServices } from '../../services/use-services';
 import { useDoorSummaries } from '../../store/hooks';
 import { EmptyDoorsNotice } from '../checkout/empty-doors-notice';
+import { RecoveryOffer } from '../settings/recovery-offer';
 import { KeepCard } from './keep-card';
 import { ProgressCard } from './progress-card';
 import { RecipientKeepSwitch } from './recipient-keep-switch';
@@ -24,6 +25,7 @@ function ActivityContent({ calendar }: { calendar: CreatorCalendar }): ReactElem
   const menuItems = useActivityMenu(calendar);
   const localDoors = useDoorSummaries(id);
   const now = query.isSuccess ? Date.parse(query.data.serverNow) : clock.now();
+  const isDeletionNext = calendar.status === 'finished' && calendar.purgeAt !== null;
   const upcomingEmptyDoors = calendar.doors.filter((door) => {
     const remainingMs = Date.parse(door.unlockAt) - now;
     const isUpcoming = remainingMs > 0 && remainingMs <= EMPTY_DOOR_NOTICE_MS;
@@ -39,9 +41,11 @@ function ActivityContent({ calendar }: { calendar: CreatorCalendar }): ReactElem
         doorIndexes={upcomingEmptyDoors.map((door) => door.index)}
         message={`There’s still time before ${recipientName} gets there.`}
       />
+      {isDeletionNext && <KeepCard calendar={calendar} />}
       <Timeline query={query} recipientName={recipientName} />
-      <KeepCard calendar={calendar} />
+      {!isDeletionNext && <KeepCard calendar={calendar} />}
       <RecipientKeepSwitch calendar={calendar} />
+      <RecoveryOffer />
     </Screen>
   );
 }

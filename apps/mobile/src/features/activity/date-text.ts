@@ -24,5 +24,7 @@ export function formatDuration(durationMs: number): string {
   const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
   const dayCount = Math.floor(hourCount / HOURS_PER_DAY);
   if (dayCount >= 2) return `${dayCount} days`;
-  return hourCount > 0 ? `${hourCount}h ${minuteCount % MINUTES_PER_HOUR}m` : `${minuteCount}m`;
+  const remainingMinutes = minuteCount % MINUTES_PER_HOUR;
+  if (hourCount === 0) return `${remainingMinutes}m`;
+  return remainingMinutes === 0 ? `${hourCount}h` : `${hourCount}h ${remainingMinutes}m`;
 }

@@ -5,11 +5,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/button';
+import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { DoorProgress } from '../../components/door-progress';
 import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { createStyles } from '../../theme/create-styles';
+import { RADII } from '../../theme/metrics';
+import { useTheme } from '../../theme/use-theme';
 import { formatDuration } from './date-text';
 
 const SHORTCUTS = [
@@ -26,6 +29,8 @@ function describeNextDoor({ doors }: CreatorCalendar, now: number): string {
 }
 
 export function ProgressCard({ calendar, now }: { calendar: CreatorCalendar; now: number }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const openedCount = calendar.doors.filter((door) => door.openedAt).length;
   return (
     <Card isPadded>
@@ -46,25 +51,38 @@ export function ProgressCard({ calendar, now }: { calendar: CreatorCalendar; now
         accessibilityLabel={`${openedCount} of ${calendar.length} doors opened`}
       />
       <View style={styles.shortcuts}>
-        {SHORTCUTS.map(({ path, ...shortcut }) => (
-          <Button
-            key={path}
-            variant="secondary"
-            isCompact
+        {SHORTCUTS.map(({ label, icon: Icon, path }) => (
+          <Touchable
+            key={label}
+            accessibilityLabel={label}
             style={styles.shortcut}
             onPress={() => router.push(`/calendars/${calendar.id}${path}`)}
-            {...shortcut}
-          />
+          >
+            <Icon size={20} color={colors.text} />
+            <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={1.4} style={styles.shortcutLabel}>
+              {label}
+            </Text>
+          </Touchable>
         ))}
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   countLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   count: { fontSize: 42, lineHeight: 46 },
   total: { flexGrow: 1 },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
-  shortcut: { flexGrow: 1, minWidth: '45%' },
-});
+  shortcuts: { flexDirection: 'row', gap: 6, marginTop: 4 },
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 2,
+    paddingTop: 10,
+    paddingBottom: 8,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+  shortcutLabel: { fontSize: 12.5, lineHeight: 16 },
+}));

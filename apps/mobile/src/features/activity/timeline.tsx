@@ -5,7 +5,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorText } from '../../api/error-text';
 import { Button } from '../../components/button';
 import { List } from '../../components/list';
 import { MessageState } from '../../components/message-state';
@@ -82,7 +81,7 @@ export function Timeline({ query, recipientName }: TimelineProps): ReactElement 
       <MessageState
         icon={CloudOff}
         title="We couldn’t load the activity"
-        message={getErrorText(query.error)}
+        message="Nothing is lost. Check your connection and try again."
         action={action}
       />
     );

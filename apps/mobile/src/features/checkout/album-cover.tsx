@@ -22,8 +22,8 @@ export function AlbumCover({ title }: { title: string }): ReactElement {
 
 const styles = StyleSheet.create({
   cover: {
-    width: 124,
-    height: 148,
+    width: 116,
+    height: 136,
     padding: 8,
     borderRadius: 8,
     borderLeftWidth: 10,
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderColor: accent,
     borderRadius: 4,
   },
-  title: { fontSize: 16, lineHeight: 19, color: text },
+  title: { fontSize: 15, lineHeight: 18, color: text },
 });

@@ -28,7 +28,7 @@ const NOTICES: Partial<Record<CheckoutStatus, Notice>> = {
   unverified: {
     icon: ShieldCheck,
     title: 'Your payment is safe.',
-    message: 'We couldn’t confirm it just yet. Try again, and you won’t be charged twice.',
+    message: 'We couldn’t confirm it yet. Trying again costs nothing.',
   },
   rejected: {
     icon: CircleAlert,

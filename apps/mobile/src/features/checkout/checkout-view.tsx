@@ -10,6 +10,7 @@ import { useRuntime } from '../../runtime-context';
 import { useCalendarSyncState, useDoorSummaries, useToday } from '../../store/hooks';
 import type { CalendarSummary } from '../../store/selectors';
 import { EmptyDoorsNotice } from './empty-doors-notice';
+import { EnvelopeBanner } from './envelope-banner';
 import { PastDatesNotice } from './past-dates-notice';
 import { PaymentFooter } from './payment-footer';
 import { SendSummary } from './send-summary';
@@ -45,6 +46,7 @@ export function CheckoutView({ calendar }: { calendar: CalendarSummary }): React
         />
       )}
       {needsNewDates && <PastDatesNotice calendar={calendar} today={today} />}
+      <EnvelopeBanner settings={settings} />
       <EmptyDoorsNotice
         calendarId={id}
         doorIndexes={emptyDoors.map((door) => door.index)}

@@ -19,10 +19,16 @@ export function SceneBanner({ scene, children }: { scene: Scene; children: React
 }
 
 const styles = StyleSheet.create({
-  sky: { height: 212, justifyContent: 'flex-end', borderRadius: RADII.card },
+  sky: {
+    height: 184,
+    borderWidth: 1,
+    borderColor: '#FFFFFF1F',
+    justifyContent: 'flex-end',
+    borderRadius: RADII.card,
+  },
   subject: {
     position: 'absolute',
-    top: 20,
+    top: 16,
     alignSelf: 'center',
     borderRadius: 8,
     boxShadow: '0 12px 28px #00000077',

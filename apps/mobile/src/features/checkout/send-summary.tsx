@@ -1,19 +1,12 @@
-import { drawEnvelope } from '@advent/design/artwork/envelope';
-import { CARD_PALETTES } from '@advent/design/tokens';
 import { RETENTION_DAYS } from '@advent/domain/limits';
 import { computeDoorDate } from '@advent/domain/schedule';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Artwork } from '../../components/artwork';
 import { List, ListRow } from '../../components/list';
 import { Text } from '../../components/text';
 import type { CalendarSummary } from '../../store/selectors';
 import { formatDay } from '../activity/date-text';
 import { getZoneCity } from '../schedule/zone-search';
-import { SceneBanner } from './scene-banner';
-
-const ENVELOPE = drawEnvelope();
 
 export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactElement {
   const { id, settings, secret, filledDoorCount } = calendar;
@@ -24,12 +17,6 @@ export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactE
 
   return (
     <>
-      <SceneBanner scene={settings.scene}>
-        <Artwork markup={ENVELOPE} width={180} height={120} />
-        <Text variant="script" isCentered numberOfLines={1} allowFontScaling={false} style={styles.address}>
-          for {settings.recipientName}
-        </Text>
-      </SceneBanner>
       <List>
         <ListRow label="Doors filled" value={`${filledDoorCount} of ${settings.length}`} />
         <ListRow label="First door" value={formatDay(computeDoorDate(settings, 1))} onPress={openSchedule} />
@@ -56,14 +43,3 @@ export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactE
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  address: {
-    position: 'absolute',
-    left: 10,
-    right: 10,
-    bottom: 6,
-    fontSize: 23,
-    color: CARD_PALETTES.cranberry.shade,
-  },
-});

@@ -12,7 +12,7 @@ async function deleteAllData({ actions, eventStore, purchaseStore, services, syn
     message:
       'Every calendar, even one you chose to keep, is deleted from this phone and our server, and its link stops working. ' +
       'Only a copy that someone has already kept for themselves stays. ' +
-      'Your recovery code and unused credits stop working too. This can’t be undone.',
+      'This phone starts afresh, without any unused credits. This can’t be undone.',
     confirmLabel: 'Delete everything',
     isDestructive: true,
   });

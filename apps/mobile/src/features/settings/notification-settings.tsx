@@ -28,7 +28,7 @@ export function NotificationSettings(): ReactElement {
     >
       <List>
         <SwitchRow
-          label="Notifications"
+          label="Allow notifications"
           detail="Opened doors, reactions, coupons and reminders"
           value={notificationsEnabled}
           onChange={handleChange}

@@ -29,6 +29,7 @@ export function GiftCardButton({ cardRef }: { cardRef: RefObject<View | null> })
     <Button
       label="Save as a gift card"
       variant="secondary"
+      isCompact
       isBusy={exportCard.isPending}
       onPress={() => exportCard.mutate()}
     />

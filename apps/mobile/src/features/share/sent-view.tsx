@@ -2,7 +2,7 @@ import type { CreatorCalendar } from '@advent/domain/schemas/calendar';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScaledSize, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
@@ -18,6 +18,20 @@ import { GiftCardButton } from './gift-card-button';
 import { LinkField } from './link-field';
 
 const CARD_MARGIN = 44;
+const CARD_ASPECT_RATIO = 0.75;
+const MIN_CARD_WIDTH = 220;
+// The height of everything but the card, with and without the recipient switch.
+const SURROUNDING_HEIGHTS = { kept: 545, unkept: 455 };
+
+function computeCardWidth({ width, height }: ScaledSize, isKept: boolean): number {
+  const availableHeight = height - SURROUNDING_HEIGHTS[isKept ? 'kept' : 'unkept'];
+  const fittingWidth = Math.min(
+    GIFT_CARD_WIDTH,
+    width - 2 * CARD_MARGIN,
+    availableHeight * CARD_ASPECT_RATIO,
+  );
+  return Math.max(MIN_CARD_WIDTH, fittingWidth);
+}
 
 function describeFirstDoor({ doors, recipientName, serverNow, timeZone }: CreatorCalendar): string {
   const unlockAt = doors[0]?.unlockAt ?? serverNow;
@@ -33,7 +47,7 @@ interface SentViewProps {
 
 export function SentView({ calendar, shareToken, onDone }: SentViewProps): ReactElement {
   const { apiUrl, sharing } = useServices();
-  const { width } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const url = `${apiUrl}/c/${shareToken}`;
 
@@ -45,8 +59,12 @@ export function SentView({ calendar, shareToken, onDone }: SentViewProps): React
 
   return (
     <Screen
+      contentStyle={styles.content}
       header={
         <View style={styles.header}>
+          <View style={styles.offer}>
+            <RecoveryOffer isCompact />
+          </View>
           <IconButton icon={X} accessibilityLabel="Done" onPress={onDone} />
         </View>
       }
@@ -54,11 +72,17 @@ export function SentView({ calendar, shareToken, onDone }: SentViewProps): React
         <>
           <LinkField url={url} />
           <Button label="Share the link" icon={Share} onPress={shareLink} />
+          <GiftCardButton cardRef={cardRef} />
         </>
       }
     >
       <View style={styles.introduction}>
-        <Text role="heading" aria-live="polite" variant={width < 360 ? 'title' : 'hero'} isCentered>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant={windowSize.width < 360 ? 'title' : 'hero'}
+          isCentered
+        >
           Wrapped and ready
         </Text>
         <Text color="textMuted" isCentered>
@@ -72,20 +96,20 @@ export function SentView({ calendar, shareToken, onDone }: SentViewProps): React
             url={url}
             recipientName={calendar.recipientName}
             scene={calendar.scene}
-            width={Math.min(GIFT_CARD_WIDTH, width - 2 * CARD_MARGIN)}
+            width={computeCardWidth(windowSize, calendar.keptByCreator)}
           />
         </View>
       </Animated.View>
-      <GiftCardButton cardRef={cardRef} />
       <RecipientKeepSwitch calendar={calendar} />
-      <RecoveryOffer />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  header: { flexDirection: 'row', gap: 12, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
+  offer: { flex: 1, alignItems: 'flex-start' },
+  content: { paddingTop: 0 },
   introduction: { gap: 6 },
-  cardArea: { alignItems: 'center', paddingTop: 4, paddingBottom: 12 },
-  card: { borderRadius: 24, boxShadow: '0 18px 40px #00000040', transform: [{ rotate: '-1.5deg' }] },
+  cardArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { borderRadius: 24, boxShadow: '0 6px 16px #00000040', transform: [{ rotate: '-1.5deg' }] },
 });

@@ -68,13 +68,20 @@ function waitForStoreResult({ product, calendarId }: PurchaseIntent): Promise<St
       resolveResult({ status: STATUS_BY_ERROR_CODE[error.code ?? ''] ?? 'unavailable' });
     }
 
+    // StoreKit can answer with an earlier unfinished transaction, which no listener delivers again.
+    function handleResponse(response: Purchase | Purchase[] | null | undefined): void {
+      const purchases = [response ?? []].flat();
+      purchases.forEach(handlePurchase);
+      if (purchases.length > 0) resolveResult({ status: 'unavailable' });
+    }
+
     const request = {
       apple: { sku: product, appAccountToken: calendarId },
       google: { skus: [product], obfuscatedAccountId: calendarId },
     };
     initConnection()
       .then(() => requestPurchase({ type: 'in-app', request }))
-      .catch(handleError);
+      .then(handleResponse, handleError);
   });
 }
 
