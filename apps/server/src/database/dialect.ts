@@ -2,7 +2,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
+import { PostgresDialect, sql, SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
 import type { Database } from './tables';
@@ -16,12 +16,35 @@ const DISK_FULL_CODE_PATTERN = /^(SQLITE_FULL|53100)$/;
 // Socket errors, SQLite lock and I/O errors, and PostgreSQL's connection, timeout and deadlock codes.
 const OUTAGE_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR|CANTOPEN).*|08...|57P0.|57014|53300|40P01)$/;
-// pg reports these failures without a code.
+// pg reports these failures without a specific code; the first is a missing Unix socket.
 const OUTAGE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(connect ENOENT|Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function getSqlitePath(dataDirectory: string): string {
   return path.join(dataDirectory, 'calendars.sqlite');
+}
+
+/** Builds row objects in JavaScript, which is faster than the native module's own conversion. */
+function prepareStatement(connection: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = connection.prepare(sql);
+  if (!statement.reader) return statement;
+  const columnNames = statement
+    .raw()
+    .columns()
+    .map((column) => column.name);
+
+  function createRow(values: unknown): Record<string, unknown> {
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(createRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.all(parameters).map(createRow).values(),
+  };
 }
 
 function createSqliteDialect(dataDirectory: string): Dialect {
@@ -30,11 +53,11 @@ function createSqliteDialect(dataDirectory: string): Dialect {
   for (const pragma of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON']) {
     connection.pragma(pragma);
   }
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
 
-  function prepareCachedStatement(sql: string): Sqlite.Statement {
+  function prepareCachedStatement(sql: string): SqliteStatement {
     if (statements.size > MAX_CACHED_STATEMENT_COUNT) statements.clear();
-    const statement = statements.get(sql) ?? connection.prepare(sql);
+    const statement = statements.get(sql) ?? prepareStatement(connection, sql);
     statements.set(sql, statement);
     return statement;
   }

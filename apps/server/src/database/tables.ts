@@ -24,6 +24,8 @@ interface CalendarTable extends CalendarSettings {
   gateAttemptCount: Generated<number>;
   gatePausedUntil: number | null;
   shareToken: string | null;
+  /** JSON array of each door's `unlockAt` in ISO 8601, so that the recipient read skips closed doors' rows. */
+  unlockInstants: string;
   firstDoorAt: number;
   lastDoorAt: number;
   sentAt: number | null;

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { getSqlitePath } from '../../src/database/dialect';
 import { createSentCalendar } from '../support/test-calendars';
@@ -10,16 +11,18 @@ import { createTestStorage } from '../support/test-storage';
 
 /** Connects through a TCP proxy, which drops every connection during the outage. */
 async function createInterruptiblePostgres(storage: NodeJS.ProcessEnv) {
-  const { hostname, port } = new URL(storage.DATABASE_URL);
+  const { host, port } = new pg.Client(storage.DATABASE_URL);
+  const upstreamAddress = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set<net.Socket>();
   const proxy = net.createServer((client) => {
-    const upstream = net.connect(Number(port || 5432), hostname);
+    const upstream = net.connect(upstreamAddress);
     for (const socket of [client, upstream]) sockets.add(socket.on('error', () => socket.destroy()));
     client.pipe(upstream).pipe(client);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void proxy.close());
   const proxyUrl = new URL(storage.DATABASE_URL);
+  proxyUrl.searchParams.delete('host');
   proxyUrl.host = `127.0.0.1:${proxy.address().port}`;
   return {
     server: await createTestServer({ storage: { ...storage, DATABASE_URL: proxyUrl.href } }),

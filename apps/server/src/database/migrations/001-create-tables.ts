@@ -47,6 +47,7 @@ async function createCalendarTable(schema: Schema): Promise<void> {
     .addColumn('gateAttemptCount', 'integer', defaultToZero)
     .addColumn('gatePausedUntil', 'bigint')
     .addColumn('shareToken', 'text', (column) => column.unique())
+    .addColumn('unlockInstants', 'text', requireValue)
     .addColumn('firstDoorAt', 'bigint', requireValue)
     .addColumn('lastDoorAt', 'bigint', requireValue)
     .addColumn('sentAt', 'bigint')

@@ -30,8 +30,14 @@ interface CalendarWrite {
 const SCHEDULE_FIELDS = ['length', 'mode', 'anchorDate', 'unlockTime', 'timeZone', 'lateStartDate'] as const;
 const LAYOUT_SEED_LIMIT = 2 ** 31;
 
-function getDoorTimeRange(unlockInstants: number[]): Pick<CalendarRow, 'firstDoorAt' | 'lastDoorAt'> {
-  return { firstDoorAt: Math.min(...unlockInstants), lastDoorAt: Math.max(...unlockInstants) };
+function getScheduleColumns(
+  unlockInstants: number[],
+): Pick<CalendarRow, 'unlockInstants' | 'firstDoorAt' | 'lastDoorAt'> {
+  return {
+    unlockInstants: JSON.stringify(unlockInstants.map(formatInstant)),
+    firstDoorAt: Math.min(...unlockInstants),
+    lastDoorAt: Math.max(...unlockInstants),
+  };
 }
 
 /** Returns undefined if a concurrent request of another owner took the id. */
@@ -47,7 +53,7 @@ async function createCalendar(
   const unlockInstants = computeUnlockInstants(settings);
   const calendar = await insertCalendar(transaction, {
     ...settings,
-    ...getDoorTimeRange(unlockInstants),
+    ...getScheduleColumns(unlockInstants),
     id: calendarId,
     ownerId,
     layoutSeed: randomInt(LAYOUT_SEED_LIMIT),
@@ -86,13 +92,14 @@ async function updateSettings(
   if (calendar.sentAt !== null) assertSentScheduleEditable(calendar, write);
 
   const unlockInstants = computeUnlockInstants(settings);
-  const timeRange = getDoorTimeRange(unlockInstants);
+  const scheduleColumns = getScheduleColumns(unlockInstants);
   await replaceDoorSchedule(transaction, calendar.id, unlockInstants);
   await refreshMediaReferences(transaction, calendar, now);
   return updateCalendar(transaction, calendar.id, {
     ...settings,
-    ...timeRange,
-    purgeAt: calendar.purgeAt === null ? null : computePurgeAt(timeRange.lastDoorAt, calendar.sentAt ?? now),
+    ...scheduleColumns,
+    purgeAt:
+      calendar.purgeAt === null ? null : computePurgeAt(scheduleColumns.lastDoorAt, calendar.sentAt ?? now),
     updatedAt: now,
   });
 }

@@ -16,19 +16,12 @@ import { describeMedia } from '../media/describe-media';
 import { listMedia } from '../media/media-queries';
 import { isDoorVisible } from './door-visibility';
 import { isGateClosed, resolveLink, type RecipientAccess, type SharedRequest } from './recipient-access';
+import { listOpenedOrStyledDoors } from './recipient-queries';
 
 function selectMedia(access: RecipientAccess, calendarMedia: MediaRow[], mediaId: string | null): Media[] {
   return calendarMedia
     .filter((media) => media.id === mediaId)
     .map((media) => describeMedia(media, `/api/shared/${access.token}/media`));
-}
-
-function describeClosedDoor(door: DoorRow): RecipientDoor {
-  return {
-    index: door.doorIndex,
-    unlockAt: formatInstant(door.unlockAt),
-    doorStyle: door.doorStyle === null ? undefined : (JSON.parse(door.doorStyle) as DoorStyle),
-  };
 }
 
 export function describeOpenedDoor(
@@ -52,6 +45,22 @@ export function describeOpenedDoor(
   };
 }
 
+/** A door without a row in `doors` is closed and has the default style. */
+function describeDoors(
+  access: RecipientAccess,
+  doors: DoorRow[],
+  calendarMedia: MediaRow[],
+): RecipientDoor[] {
+  const unlockInstants = JSON.parse(access.calendar.unlockInstants) as string[];
+  return unlockInstants.map((unlockAt, offset) => {
+    const index = offset + 1;
+    const door = doors.find(({ doorIndex }) => doorIndex === index);
+    if (door && isDoorVisible(access, door)) return describeOpenedDoor(access, door, calendarMedia);
+    if (!door?.doorStyle) return { index, unlockAt };
+    return { index, unlockAt, doorStyle: JSON.parse(door.doorStyle) as DoorStyle };
+  });
+}
+
 function getKeepStatus(calendar: CalendarRow): RecipientCalendar['keepStatus'] {
   if (calendar.keepCodeHash !== null) return 'kept';
   return calendar.recipientKeepAllowed === 1 ? 'allowed' : 'unavailable';
@@ -62,7 +71,8 @@ export async function loadRecipientCalendar(
   access: RecipientAccess,
 ): Promise<RecipientCalendar> {
   const { calendar } = access;
-  const doors = await listDoors(database, calendar.id);
+  const listViewerDoors = access.viewer === 'recipient' ? listOpenedOrStyledDoors : listDoors;
+  const doors = await listViewerDoors(database, calendar.id);
   const hasVisibleMedia =
     calendar.coverMediaId !== null ||
     doors.some((door) => door.mediaId !== null && isDoorVisible(access, door));
@@ -82,11 +92,7 @@ export async function loadRecipientCalendar(
     cover: selectMedia(access, calendarMedia, calendar.coverMediaId)[0] ?? null,
     purgeAt: formatOptionalInstant(calendar.purgeAt),
     keepStatus: access.viewer === 'recipient' ? getKeepStatus(calendar) : 'unavailable',
-    doors: doors.map((door) =>
-      isDoorVisible(access, door)
-        ? describeOpenedDoor(access, door, calendarMedia)
-        : describeClosedDoor(door),
-    ),
+    doors: describeDoors(access, doors, calendarMedia),
   };
 }
 

@@ -1,9 +1,18 @@
 import { precompileQuery } from '../../database/precompiled-query';
-import type { CalendarRow, Database } from '../../database/tables';
+import type { CalendarRow, Database, DoorRow } from '../../database/tables';
 import { hashSecret } from '../../security/hash';
 
 const selectByShareToken = precompileQuery<CalendarRow>((database, shareToken) =>
   database.selectFrom('calendars').selectAll().where('shareToken', '=', shareToken),
+);
+
+/** Omits each door of which the recipient sees only the index and the unlock time. */
+export const listOpenedOrStyledDoors = precompileQuery<DoorRow>((database, calendarId) =>
+  database
+    .selectFrom('doors')
+    .selectAll()
+    .where('calendarId', '=', calendarId)
+    .where((builder) => builder('openedAt', 'is not', null).or('doorStyle', 'is not', null)),
 );
 
 export async function findCalendarByShareToken(
