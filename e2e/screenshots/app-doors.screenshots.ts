@@ -62,7 +62,10 @@ function clickButton(page: Page, name: string | RegExp) {
 }
 
 function scrollToText(page: Page, text: string | RegExp) {
-  return page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  return page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 test('type picker and blank forms', async ({ app, page }) => {
@@ -139,6 +142,12 @@ test('recording', async ({ app, page }) => {
   await clickButton(page, 'Record again');
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await app.saveScreenshots('door-state-rerecord-small');
+
+  await clickButton(page, 'Start recording');
+  await expect(page.getByText('0:01')).toBeVisible();
+  await page.evaluate(() => window.dispatchEvent(new Event('blur')));
+  await scrollToText(page, 'The recording was interrupted.');
+  await app.saveScreenshots('door-state-interrupted-small');
 });
 
 test('photo permissions and uploads', async ({ app, page }) => {

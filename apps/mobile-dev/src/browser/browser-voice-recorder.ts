@@ -14,13 +14,16 @@ export const browserVoiceRecorder: VoiceRecorder = {
   recordVoice: (stopSignal, onProgress) =>
     new Promise((resolve) => {
       let durationMs = 0;
+      let isInterrupted = false;
+      // Switching to another window simulates a phone call.
+      window.addEventListener('blur', () => (isInterrupted = true), { once: true, signal: stopSignal });
       const progressTimer = setInterval(() => {
         durationMs += PROGRESS_INTERVAL_MS;
         onProgress({ durationMs, level: Math.random() });
-        if (!stopSignal.aborted && durationMs < MAX_VOICE_SECONDS * 1000) return;
+        if (!stopSignal.aborted && !isInterrupted && durationMs < MAX_VOICE_SECONDS * 1000) return;
         clearInterval(progressTimer);
         const { uri } = Asset.fromModule(FIXTURE_MODULE);
-        resolve({ uri, durationSec: FIXTURE_DURATION_SEC, isInterrupted: false });
+        resolve({ uri, durationSec: FIXTURE_DURATION_SEC, isInterrupted });
       }, PROGRESS_INTERVAL_MS);
     }),
 };

@@ -36,6 +36,9 @@ export function convertDraft(door: DoorContext, previous: DoorDraft, type: DoorT
   const lostEntries = textEntries.filter(({ field }) => !(field in initialDraft));
   const isMediaRetained = PHOTO_TYPES.includes(previous.type) && PHOTO_TYPES.includes(type);
   const lostMedia = isMediaRetained ? null : describeMedia(previous);
+  const lostLabels = lostEntries.map(({ label }) => `the ${label.toLowerCase()}`);
+  // A blank invite has only its default date.
+  const lostDate = previous.type === 'invite' && textEntries.length > 0 ? 'the date' : null;
 
   return {
     draft: {
@@ -44,9 +47,6 @@ export function convertDraft(door: DoorContext, previous: DoorDraft, type: DoorT
       ...(isMediaRetained && { mediaIds: getMediaIds(previous) }),
       doorStyle: previous.doorStyle,
     },
-    lostContent: [
-      ...(lostMedia ? [lostMedia] : []),
-      ...lostEntries.map(({ label }) => `the ${label.toLowerCase()}`),
-    ],
+    lostContent: [lostMedia, ...lostLabels, lostDate].filter((name) => name !== null),
   };
 }

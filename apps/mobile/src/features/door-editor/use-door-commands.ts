@@ -29,7 +29,7 @@ export function useDoorCommands(door: DoorContext): DoorCommands {
       lostContent.length === 0 ||
       (await services.dialogs.confirm({
         title: `Change to “${DOOR_TYPE_DETAILS[type].label}”?`,
-        message: `There’s no room there for ${joinWithAnd(lostContent)}. Everything else comes along.`,
+        message: `That kind of door has no room for ${joinWithAnd(lostContent)}.`,
         confirmLabel: 'Remove and change',
         isDestructive: true,
       }));

@@ -19,6 +19,11 @@ export function EventDateFields({ door, draft, onChange }: FormProps<'invite'>):
   const deletionDate = calendar && getDeletionDate(calendar);
   const isBeforeUnlock = draft.eventDateTime < `${doorDate}T${door.settings.unlockTime}`;
 
+  // The calendar's zone can have changed since the invite was created.
+  function setEventDateTime(date: string, time: string): void {
+    onChange({ eventDateTime: `${date}T${time}`, eventTimeZone: door.settings.timeZone });
+  }
+
   return (
     <FieldGroup label="When">
       <List>
@@ -29,7 +34,7 @@ export function EventDateFields({ door, draft, onChange }: FormProps<'invite'>):
               mode="date"
               accessibilityLabel="Invite date"
               value={eventDate}
-              onChange={(date) => onChange({ eventDateTime: `${date}T${eventTime}` })}
+              onChange={(date) => setEventDateTime(date, eventTime)}
             />
           }
         />
@@ -41,7 +46,7 @@ export function EventDateFields({ door, draft, onChange }: FormProps<'invite'>):
               mode="time"
               accessibilityLabel="Invite time"
               value={eventTime}
-              onChange={(time) => onChange({ eventDateTime: `${eventDate}T${time}` })}
+              onChange={(time) => setEventDateTime(eventDate, time)}
             />
           }
         />
