@@ -1,15 +1,11 @@
-import { MAX_IMAGE_SIDE_PIXELS } from '@advent/domain/limits';
-import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services/use-services';
-import { type BoothPhoto, EMPTY_COMPOSITION, MAX_PHOTO_COUNT } from './model/composition';
+import { type LoadedPhotos, loadPhotos } from './load-photos';
+import { EMPTY_COMPOSITION, MAX_PHOTO_COUNT } from './model/composition';
 import { addPhotos } from './model/edits';
 import type { CompositionHistory } from './model/use-composition-history';
 import type { PhotoSource } from './scene/booth-scene';
 import type { PhotoOrigin } from './tools/photo-tool';
-
-/** Faces are usually above the middle of a portrait photo. */
-const INITIAL_FOCUS = { x: 0.5, y: 0.35 };
 
 export type PhotoProblem = `${PhotoOrigin}-denied` | 'unreadable';
 
@@ -25,43 +21,30 @@ export function useBoothPhotos(
   history: CompositionHistory,
   onProblem: (problem: PhotoProblem | null) => void,
 ): BoothPhotos {
-  const { createId, imageEncoder, photoPicker } = useServices();
+  const services = useServices();
+  // The export replaces the door's photo, which must not restart the booth.
+  const [initialPhotoUri] = useState(doorPhotoUri);
   // Sources of removed photos stay, because undo restores those photos.
   const [photoSources, setPhotoSources] = useState<Record<string, PhotoSource>>({});
-  const [isLoading, setIsLoading] = useState(doorPhotoUri !== null);
+  const [isLoading, setIsLoading] = useState(initialPhotoUri !== null);
 
-  async function loadPhoto(rawUri: string): Promise<BoothPhoto> {
-    const { uri, width, height } = await imageEncoder.encodeImage(rawUri, MAX_IMAGE_SIDE_PIXELS, 'jpeg');
-    const image = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(uri));
-    if (!image) throw new Error(`Skia cannot decode the image at ${uri}`);
-    const id = createId();
-    setPhotoSources((sources) => ({ ...sources, [id]: { uri, image } }));
-    return { id, aspectRatio: width / height, focus: INITIAL_FOCUS };
+  function storeSources({ sources, failedCount }: LoadedPhotos): void {
+    setPhotoSources((previousSources) => ({ ...previousSources, ...sources }));
+    if (failedCount > 0) onProblem('unreadable');
   }
 
-  async function loadPhotos(rawUris: string[]): Promise<BoothPhoto[]> {
-    const photos: BoothPhoto[] = [];
-    // Sequential, because one decoded camera photo can take 200 MB.
-    for (const rawUri of rawUris) {
-      try {
-        photos.push(await loadPhoto(rawUri));
-      } catch {
-        onProblem('unreadable');
-      }
-    }
-    return photos;
-  }
-
-  const loadDoorPhoto = useEffectEvent(() => loadPhotos(doorPhotoUri === null ? [] : [doorPhotoUri]));
-  const { resetComposition } = history;
+  const handleInitialLoad = useEffectEvent((loaded: LoadedPhotos) => {
+    storeSources(loaded);
+    history.resetComposition(addPhotos(EMPTY_COMPOSITION, loaded.photos));
+    setIsLoading(false);
+  });
   useEffect(() => {
-    void loadDoorPhoto().then((photos) => {
-      resetComposition(addPhotos(EMPTY_COMPOSITION, photos));
-      setIsLoading(false);
-    });
-  }, [resetComposition]);
+    if (initialPhotoUri === null) return;
+    void loadPhotos(services, [initialPhotoUri]).then((loaded) => handleInitialLoad(loaded));
+  }, [services, initialPhotoUri]);
 
   async function pickPhotos(origin: PhotoOrigin): Promise<void> {
+    const { photoPicker } = services;
     const remainingCount = MAX_PHOTO_COUNT - history.composition.photos.length;
     onProblem(null);
     setIsLoading(true);
@@ -71,8 +54,10 @@ export function useBoothPhotos(
         : photoPicker.pickPhotos(remainingCount));
       if (result.status === 'denied') onProblem(`${origin}-denied`);
       if (result.status !== 'picked') return;
-      const photos = await loadPhotos(result.rawUris.slice(0, remainingCount));
-      if (photos.length > 0) history.editComposition((composition) => addPhotos(composition, photos));
+      const loaded = await loadPhotos(services, result.rawUris.slice(0, remainingCount));
+      storeSources(loaded);
+      if (loaded.photos.length > 0)
+        history.editComposition((composition) => addPhotos(composition, loaded.photos));
     } catch {
       onProblem('unreadable');
     } finally {

@@ -32,9 +32,9 @@ export function useCompositionHistory(): CompositionHistory {
     });
   }, []);
 
-  const resetComposition = useCallback((composition: Composition) => {
+  function resetComposition(composition: Composition): void {
     setHistory({ composition, undoStack: [] });
-  }, []);
+  }
 
   function undoEdit(): void {
     setHistory(({ composition, undoStack }) => ({
