@@ -30,7 +30,7 @@ export async function sendRequest(app: App, options: InjectOptions): Promise<Api
 export class CreatorClient {
   constructor(
     private readonly app: App,
-    readonly ownerKey: string = randomBytes(16).toString('hex'),
+    readonly ownerKey = randomBytes(16).toString('hex'),
     readonly calendarId: string = randomUUID(),
   ) {}
 

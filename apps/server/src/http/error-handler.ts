@@ -37,11 +37,17 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   return new ApiError('INTERNAL_ERROR', `unexpected error in request ${request.id}`);
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, statusCode } = convertToApiError(error, request);
-  if (statusCode >= 500) {
+/** Returns the error that the client sees, and logs the original if the fault is the server's. */
+export function reportError(error: FastifyError, request: FastifyRequest): ApiError {
+  const apiError = convertToApiError(error, request);
+  if (apiError.statusCode >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   }
+  return apiError;
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, statusCode } = reportError(error, request);
   const body: ErrorBody = { code, message };
   void reply.code(statusCode).header('cache-control', 'no-store').type('application/json').send(body);
 }

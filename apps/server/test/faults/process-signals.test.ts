@@ -11,7 +11,7 @@ import { createImage } from '../support/test-media';
 import { createTestServer } from '../support/test-server';
 import { createTestStorage } from '../support/test-storage';
 
-const KILL_ROUND_COUNT = Number(process.env.KILL_ROUND_COUNT ?? 3);
+const KILL_ROUND_COUNT = 3;
 const OWNER_KEY = 'a'.repeat(32);
 
 /** Uploads and fills doors concurrently, and kills the server at the `killAtCount`th acknowledgement. */

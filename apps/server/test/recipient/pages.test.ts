@@ -66,6 +66,27 @@ test('serves the ended page with 410', async () => {
   expect([statusCode, parsePageState(body)]).toEqual([410, { access: 'ended' }]);
 });
 
+test('serves the unavailable page, not JSON, when the request is refused', async () => {
+  const { app } = await createTestServer({ environment: { RATE_LIMIT_PER_CLIENT: '1' } });
+  const recipientClient = new RecipientClient(app, 'A'.repeat(22));
+  await recipientClient.getPage();
+
+  const { statusCode, body } = await recipientClient.getPage();
+
+  expect([statusCode, parsePageState(body)]).toEqual([429, { access: 'unavailable' }]);
+});
+
+test('answers 500 when the page is not built', async () => {
+  const { recipientClient } = await createSentCalendar({
+    environment: { PAGE_DIRECTORY: 'missing-directory' },
+  });
+
+  expect(await recipientClient.getPage()).toMatchObject({
+    statusCode: 500,
+    body: { code: 'INTERNAL_ERROR' },
+  });
+});
+
 test('points the link preview at PUBLIC_ORIGIN', async () => {
   const { app } = await createTestServer({ environment: { PUBLIC_ORIGIN: 'https://advent.example/' } });
 

@@ -70,7 +70,8 @@ export const recipientResponseSchema = z.discriminatedUnion('access', [
 export type RecipientResponse = z.infer<typeof recipientResponseSchema>;
 
 /** The JSON that the server inlines in the page. */
-export type PageState = RecipientResponse | { access: 'not-found' | 'ended' | 'link-expired' | 'keep-entry' };
+export type PageState =
+  RecipientResponse | { access: 'not-found' | 'ended' | 'link-expired' | 'unavailable' | 'keep-entry' };
 
 export const gateRequestSchema = z.object({ answer: createRequiredTextSchema(TEXT_LIMITS.secretAnswer) });
 export const reactionRequestSchema = z.object({ emoji: z.enum(REACTION_EMOJIS) });

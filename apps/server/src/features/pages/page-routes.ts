@@ -3,8 +3,8 @@ import type { ErrorCode } from '@advent/domain/error-codes';
 import type { PageState } from '@advent/domain/schemas/recipient';
 import staticFiles from '@fastify/static';
 import type { FastifyReply } from 'fastify';
-import { ApiError } from '../../api-error';
 import type { App, AppContext } from '../../app-context';
+import { handleError, reportError } from '../../http/error-handler';
 import { sharedParamsSchema } from '../../http/params';
 import { getPublicOrigin } from '../../http/public-origin';
 import { loadRecipientResponse } from '../recipient/recipient-calendar';
@@ -27,17 +27,17 @@ export async function registerPageRoutes(app: App, context: AppContext): Promise
 
   app.get(
     '/c/:shareToken',
-    { schema: { operationId: 'getCalendarPage', params: sharedParamsSchema } },
-    async (request, reply) => {
-      try {
-        return await sendPage(reply, await loadRecipientResponse(context, request));
-      } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        const state = ERROR_STATES[error.code];
-        if (!state) throw error;
-        return sendPage(reply.code(error.statusCode), state);
-      }
+    {
+      schema: { operationId: 'getCalendarPage', params: sharedParamsSchema },
+      // A person reads this response, so a failure is a page instead of JSON.
+      errorHandler: (error, request, reply) => {
+        const { code, statusCode } = reportError(error, request);
+        sendPage(reply.code(statusCode), ERROR_STATES[code] ?? { access: 'unavailable' }).catch(() => {
+          handleError(error, request, reply);
+        });
+      },
     },
+    async (request, reply) => sendPage(reply, await loadRecipientResponse(context, request)),
   );
 
   app.get('/keep', { schema: { operationId: 'getKeepPage' } }, (_request, reply) =>
