@@ -7,7 +7,7 @@ import { InkScene } from './ink-scene';
 const EXPORT_LONG_SIDE_PIXELS = 1380;
 
 /** Every change of the strokes empties `mediaIds`, so a draft never has an outdated image. */
-export function isExportPending(draft: DoorDraft | null | undefined): draft is DoorDraftOf<'handwriting'> {
+function isExportPending(draft: DoorDraft | null | undefined): draft is DoorDraftOf<'handwriting'> {
   return draft?.type === 'handwriting' && draft.strokes.length > 0 && draft.mediaIds.length === 0;
 }
 
