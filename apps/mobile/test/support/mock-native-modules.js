@@ -9,3 +9,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// An illustration has hundreds of nodes, which every query would traverse. artwork.test.tsx renders them.
+jest.mock('../../src/components/artwork', () => ({ Artwork: () => null }));
