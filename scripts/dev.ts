@@ -9,6 +9,8 @@ import { copyCanvasKit, DEV_APP_DIRECTORY, EXPO_VARIABLES } from './expo-project
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 250;
+const WATCH_COMMAND = 'tsx watch --clear-screen=false';
+const PAGE_SOURCE_OPTIONS = '--include apps/recipient-web/src --include packages/design/src';
 
 // A phone can reach only a server that listens on the local network.
 const { HOST = '0.0.0.0', PORT = '3000', METRO_PORT = '8081' } = process.env;
@@ -73,10 +75,10 @@ copyCanvasKit();
 
 const { result } = concurrently(
   [
-    { name: 'page', command: 'npm run build --silent -w @advent/recipient-web -- --watch --logLevel warn' },
+    { name: 'page', command: `${WATCH_COMMAND} ${PAGE_SOURCE_OPTIONS} scripts/build-dev-page.ts` },
     {
       name: 'server',
-      command: 'tsx watch --clear-screen=false apps/server/dev/main.ts',
+      command: `${WATCH_COMMAND} apps/server/dev/main.ts`,
       env: { HOST, PORT },
     },
     {

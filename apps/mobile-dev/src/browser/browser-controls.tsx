@@ -4,14 +4,8 @@ import { useTheme } from '@advent/mobile/src/theme/use-theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-export function BrowserDateTimePicker({
-  mode,
-  value,
-  onChange,
-  accessibilityLabel,
-  minimumDate,
-  disabled,
-}: DateTimePickerProps): ReactNode {
+export function BrowserDateTimePicker(props: DateTimePickerProps): ReactNode {
+  const { mode, value, onChange, accessibilityLabel, minimumDate, disabled } = props;
   const { colors, isDark } = useTheme();
   return (
     <input

@@ -14,7 +14,9 @@ function downloadImage(base64Png: string): Promise<void> {
 /** Shows shared text in a dialog, and downloads an image in place of sharing or printing it. */
 export function createBrowserSharing(dialogs: Dialogs): Sharing {
   return {
-    copyText: async (text) => void (await setStringAsync(text)),
+    async copyText(text) {
+      await setStringAsync(text);
+    },
     shareText: (text) => dialogs.showAlert({ title: 'Share sheet', message: text }),
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'base64' }),
     shareImage: downloadImage,

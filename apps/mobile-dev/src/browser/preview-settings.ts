@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-export const PREVIEW_SETTINGS_KEY = 'preview/settings';
+const PREVIEW_SETTINGS_KEY = 'preview/settings';
 
 const previewSettingsSchema = z.object({
   apiUrl: z.string().optional(),
   clockOffsetMs: z.number().default(0),
 });
-export type PreviewSettings = z.infer<typeof previewSettingsSchema>;
+type PreviewSettings = z.infer<typeof previewSettingsSchema>;
 
 /** The end-to-end tests write these settings to localStorage. */
 export function readPreviewSettings(): PreviewSettings {

@@ -1,21 +1,9 @@
 import type { Product } from '@advent/domain/options';
-import type { CalendarSettings } from '@advent/domain/schemas/calendar';
 import type { Payment } from '@advent/domain/schemas/purchase';
 import type { Runtime } from '@advent/mobile/src/runtime';
 import { createDoorDraft } from '@advent/mobile/src/store/door-draft';
+import { SAMPLE_SETTINGS } from '../sample-settings';
 import type { CalendarSeed, SeededCalendar } from './calendar-seed';
-
-const DEFAULT_SETTINGS = {
-  title: 'Our December',
-  recipientName: 'Sam',
-  length: 24,
-  template: 'blank',
-  style: 'grid',
-  mode: 'end',
-  anchorDate: '2026-12-24',
-  unlockTime: '00:00',
-  timeZone: 'Europe/London',
-} satisfies Partial<CalendarSettings>;
 
 const AUDIO_SECONDS = 8;
 
@@ -43,7 +31,7 @@ export async function seedCalendar(runtime: Runtime, seed: CalendarSeed): Promis
   const { actions, api, store, sync } = runtime;
   const { stage = 'synced' } = seed;
   await runtime.load();
-  const calendarId = actions.createCalendar({ ...DEFAULT_SETTINGS, ...seed.settings });
+  const calendarId = actions.createCalendar({ ...SAMPLE_SETTINGS, ...seed.settings });
   await fillCalendar(runtime, calendarId, seed);
 
   const createPayment = (product: Product): Payment => ({

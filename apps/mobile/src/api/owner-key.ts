@@ -1,6 +1,6 @@
 import type { Services } from '../services/services';
 
-export const OWNER_KEY_STORAGE_KEY = 'ownerKey';
+const OWNER_KEY_STORAGE_KEY = 'ownerKey';
 const OWNER_KEY_BYTE_COUNT = 16;
 
 type OwnerKeyServices = Pick<Services, 'secureStorage' | 'getRandomBytes'>;

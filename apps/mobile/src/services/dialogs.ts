@@ -5,7 +5,7 @@ interface DialogText {
   message?: string;
 }
 
-export interface Confirmation extends DialogText {
+interface Confirmation extends DialogText {
   confirmLabel: string;
   /** Defaults to "Cancel". */
   cancelLabel?: string;

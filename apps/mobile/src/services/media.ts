@@ -19,7 +19,7 @@ export interface MediaFiles {
   downloadFile: (fileName: string, transfer: FileTransfer) => Promise<void>;
 }
 
-export interface EncodedImage {
+interface EncodedImage {
   uri: string;
   width: number;
   height: number;

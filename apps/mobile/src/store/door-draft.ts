@@ -6,6 +6,7 @@ import {
   type DoorType,
 } from '@advent/domain/schemas/door';
 import { z } from 'zod';
+import { memoizeByIdentity } from './memoize-by-identity';
 
 // A draft has the fields of its door type without their rules, so a half-written door can be stored.
 const baseSchema = z.object({ doorStyle: doorStyleSchema.optional() });
@@ -66,14 +67,11 @@ export function validateDoorDraft(draft: DoorDraft): z.ZodSafeParseResult<DoorCo
   return doorContentSchema.safeParse(songUrl.trim() === '' ? draftWithoutUrl : draft);
 }
 
-// Selectors read every door on every store update, and drafts are immutable.
-const contentCache = new WeakMap<DoorDraft, DoorContent | null>();
+const parseContent = memoizeByIdentity((draft: DoorDraft) => validateDoorDraft(draft).data ?? null);
 
 /** Returns what the recipient will see, or null when `draft` is missing or incomplete. */
 export function getDoorContent(draft: DoorDraft | null): DoorContent | null {
-  if (!draft) return null;
-  if (!contentCache.has(draft)) contentCache.set(draft, validateDoorDraft(draft).data ?? null);
-  return contentCache.get(draft) ?? null;
+  return draft && parseContent(draft);
 }
 
 export function getMediaIds(door: DoorDraft | DoorContent | null): string[] {

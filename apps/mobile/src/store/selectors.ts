@@ -3,6 +3,7 @@ import type { ApiErrorCode } from '../api/api-error';
 import type { AppState } from './app-store';
 import { getDoorContent, getMediaIds, hasDraftInput } from './door-draft';
 import { isDoorOpened, type LocalCalendar, type LocalDoor } from './local-calendar';
+import { memoizeByIdentity } from './memoize-by-identity';
 
 export type SyncState =
   | { status: 'synced' | 'pending' }
@@ -39,7 +40,7 @@ function getDoorStatus({ draft, prompt }: LocalDoor): DoorSummary['status'] {
   return prompt ? 'prompt' : 'empty';
 }
 
-export function summarizeDoors(calendar: LocalCalendar): DoorSummary[] {
+export const summarizeDoors = memoizeByIdentity((calendar: LocalCalendar): DoorSummary[] => {
   return calendar.doors.map((door, offset) => ({
     index: offset + 1,
     type: door.draft?.type ?? door.prompt?.type ?? null,
@@ -50,7 +51,7 @@ export function summarizeDoors(calendar: LocalCalendar): DoorSummary[] {
     isOpened: isDoorOpened(calendar, offset + 1),
     hasRetainedDraft: door.retainedDraft !== null,
   }));
-}
+});
 
 /** Returns the doors without input: photo prompts first, then empty doors, then the other prompts. */
 export function findPhotoSlotIndexes(calendar: LocalCalendar): number[] {
@@ -62,7 +63,7 @@ export function findPhotoSlotIndexes(calendar: LocalCalendar): number[] {
   ].map((door) => door.index);
 }
 
-export function summarizeCalendar(calendar: LocalCalendar): CalendarSummary {
+export const summarizeCalendar = memoizeByIdentity((calendar: LocalCalendar): CalendarSummary => {
   const { id, createdAt, settings, secret, coverMediaId, revertReason, server } = calendar;
   return {
     id,
@@ -76,10 +77,10 @@ export function summarizeCalendar(calendar: LocalCalendar): CalendarSummary {
     filledDoorCount: calendar.doors.filter((door) => getDoorContent(door.draft)).length,
     photoSlotCount: findPhotoSlotIndexes(calendar).length,
   };
-}
+});
 
 /** Returns the media that the server needs: the cover, then each complete door's in unlock order. */
-export function getRequiredMediaIds(calendar: LocalCalendar): string[] {
+function getRequiredMediaIds(calendar: LocalCalendar): string[] {
   const doorMediaIds = calendar.doors.flatMap((door) => getMediaIds(getDoorContent(door.draft)));
   return calendar.coverMediaId ? [calendar.coverMediaId, ...doorMediaIds] : doorMediaIds;
 }

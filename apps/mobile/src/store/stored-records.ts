@@ -15,7 +15,7 @@ export const calendarRecordSchema = calendarHeaderSchema.extend({
   doorIds: z.array(z.string()),
   hiddenDoorIds: z.array(z.string()),
 });
-export type CalendarRecord = z.infer<typeof calendarRecordSchema>;
+type CalendarRecord = z.infer<typeof calendarRecordSchema>;
 
 function toCalendarRecord({ doors, hiddenDoors, ...header }: LocalCalendar): CalendarRecord {
   return { ...header, doorIds: doors.map(({ id }) => id), hiddenDoorIds: hiddenDoors.map(({ id }) => id) };

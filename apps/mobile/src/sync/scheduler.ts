@@ -73,7 +73,6 @@ export function startScheduler(context: SyncContext): () => void {
   async function runPass(): Promise<void> {
     if (!store.getState().isOnline) return;
     isPassRunning = true;
-    hasChangedDuringPass = false;
     void transferFiles();
     const hasSucceeded = await sendRequests();
     isPassRunning = false;
@@ -81,6 +80,7 @@ export function startScheduler(context: SyncContext): () => void {
     if (!hasSucceeded)
       schedulePass(timings.retryDelayMs * 2 ** Math.min(failureCount - 1, MAX_BACKOFF_EXPONENT));
     else if (hasChangedDuringPass) schedulePass(timings.debounceMs);
+    hasChangedDuringPass = false;
   }
 
   function resumeSync(): void {

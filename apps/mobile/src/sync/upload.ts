@@ -70,7 +70,8 @@ function isQueued({ store }: SyncContext, upload: Upload): boolean {
 async function sendWithRetries(context: SyncContext, upload: Upload): Promise<void> {
   for (let retryCount = 0; isQueued(context, upload); retryCount += 1) {
     try {
-      return await sendFile(context, upload);
+      await sendFile(context, upload);
+      return;
     } catch (error) {
       const isCalendarGone = isCalendarGoneError(error);
       if (isCalendarGone) await context.enqueueRequest(() => pullCalendar(context, upload.calendarId));

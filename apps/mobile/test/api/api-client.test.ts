@@ -4,7 +4,7 @@ import { createTestStorage } from '../support/test-storage';
 
 const EMPTY_LIST = JSON.stringify({ serverNow: '2026-12-01T00:00:00.000Z', calendars: [] });
 
-function respond(status: number, body: string) {
+function createResponder(status: number, body: string) {
   return async () => ({ status, text: async () => body }) as Response;
 }
 
@@ -29,7 +29,7 @@ afterEach(() => jest.useRealTimers());
 
 test('sends the owner key as 32 hexadecimal characters', async () => {
   const { api, fetch } = createClient();
-  fetch.mockImplementation(respond(200, EMPTY_LIST));
+  fetch.mockImplementation(createResponder(200, EMPTY_LIST));
 
   await api.listCalendars();
 
@@ -40,7 +40,7 @@ test('sends the owner key as 32 hexadecimal characters', async () => {
 
 test('reports a slow server after 8 seconds and repeats the request', async () => {
   const { api, fetch, statuses } = createClient();
-  fetch.mockImplementationOnce(waitForAbort).mockImplementationOnce(respond(200, EMPTY_LIST));
+  fetch.mockImplementationOnce(waitForAbort).mockImplementationOnce(createResponder(200, EMPTY_LIST));
 
   const request = api.listCalendars();
   await jest.advanceTimersByTimeAsync(8000);
@@ -62,7 +62,7 @@ test('fails after the second timeout', async () => {
 
 test.each([200, 404, 502])('treats an HTML page with status %i as an unreachable server', async (status) => {
   const { api, fetch, statuses } = createClient();
-  fetch.mockImplementation(respond(status, '<html>Sign in to the Wi-Fi</html>'));
+  fetch.mockImplementation(createResponder(status, '<html>Sign in to the Wi-Fi</html>'));
 
   await expect(api.listCalendars()).rejects.toMatchObject({ code: 'INVALID_RESPONSE' });
 
@@ -72,7 +72,7 @@ test.each([200, 404, 502])('treats an HTML page with status %i as an unreachable
 test('shows a refusal in the user’s words', async () => {
   const { api, fetch } = createClient();
   fetch.mockImplementation(
-    respond(409, JSON.stringify({ code: 'CALENDAR_EMPTY', message: 'doors is empty' })),
+    createResponder(409, JSON.stringify({ code: 'CALENDAR_EMPTY', message: 'doors is empty' })),
   );
 
   expect(await api.listCalendars().catch(getErrorText)).toBe('Fill at least one door first.');

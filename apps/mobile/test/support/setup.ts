@@ -1,4 +1,8 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack Query notifies components from a timer, outside any `act` scope of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));

@@ -1,4 +1,5 @@
 import type { CalendarSettings } from '@advent/domain/schemas/calendar';
+import { SAMPLE_SETTINGS } from '../../../mobile-dev/src/sample-settings';
 import type { Runtime } from '../../src/runtime';
 import { createDoorDraft } from '../../src/store/door-draft';
 
@@ -9,18 +10,7 @@ export function createDraft(
   { actions }: Runtime,
   { doors = {}, ...settings }: Partial<CalendarSettings> & { doors?: DoorFields } = {},
 ) {
-  const calendarId = actions.createCalendar({
-    title: 'Our December',
-    recipientName: 'Sam',
-    length: 24,
-    template: 'blank',
-    style: 'grid',
-    mode: 'end',
-    anchorDate: '2026-12-24',
-    unlockTime: '00:00',
-    timeZone: 'Europe/London',
-    ...settings,
-  });
+  const calendarId = actions.createCalendar({ ...SAMPLE_SETTINGS, ...settings });
   for (const [doorIndex, fields] of Object.entries(doors)) {
     actions.editDoor(calendarId, Number(doorIndex), createDoorDraft(fields));
   }

@@ -14,10 +14,6 @@ const step = fc.oneof(
   },
 );
 
-function sleep(durationMs: number) {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
-
 test('the server ends with the creator’s last edits after random edits, kills and lost responses', async () => {
   const property = fc.asyncProperty(
     fc.array(fc.tuple(step, fc.nat(15)), { minLength: 25, maxLength: 40 }),
@@ -57,7 +53,7 @@ test('the server ends with the creator’s last edits after random edits, kills 
         } else if (action.kind === 'toggle-online') {
           device.network.online.setValue(!device.network.online.getValue());
         }
-        await sleep(pauseMs);
+        await new Promise((resolve) => setTimeout(resolve, pauseMs));
       }
       restoreResponses?.();
       device.network.online.setValue(true);

@@ -160,6 +160,16 @@ test('uploads again when the server has deleted the media', async () => {
   expect(listUploadedIds()).toEqual([mediaId, mediaId]);
 });
 
+test('stops uploading when the server rejects the media a second time', async () => {
+  const { device, runtime, calendarId, listUploadedIds } = await startWithDraft();
+  device.network.refuse(/PUT .*doors\/1$/, 'MEDIA_UNKNOWN');
+
+  await addPhotoDoor(device, runtime, calendarId, 1);
+  await waitForDoorState(runtime, calendarId, 1, { status: 'failed' });
+
+  expect(listUploadedIds()).toHaveLength(2);
+});
+
 test('confirms a calendar only once the server has every photo and the cover', async () => {
   const device = await createTestDevice();
   const runtime = await device.loadRuntime();

@@ -1,0 +1,40 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { nativeImageEncoder } from '../../src/services/native/native-image-encoder';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+
+function mockImage(width: number, height: number) {
+  const image = { width, height, saveAsync: jest.fn(), release: jest.fn() };
+  const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => image, release: jest.fn() };
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+  return { image, context };
+}
+
+test.each([
+  [4032, 3024, [[{ width: 2048 }]]],
+  [3024, 4032, [[{ height: 2048 }]]],
+  [800, 600, []],
+])(
+  'limits the longer side of a %i × %i photo and never enlarges it',
+  async (width, height, expectedCalls) => {
+    const { context } = mockImage(width, height);
+
+    await nativeImageEncoder.encodeImage('file:///photo.heic', 2048, 'jpeg');
+
+    expect(context.resize.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+test('releases the native bitmap when saving fails', async () => {
+  const { image } = mockImage(800, 600);
+  image.saveAsync.mockRejectedValue(new Error('disk full'));
+
+  await expect(nativeImageEncoder.encodeImage('file:///photo.heic', 2048, 'jpeg')).rejects.toThrow(
+    'disk full',
+  );
+
+  expect(image.release).toHaveBeenCalled();
+});
