@@ -17,7 +17,13 @@
     <meta name="twitter:card" content="summary_large_image" />
   </head>
   <body>
-    <div id="app"></div>
+    <div id="app">
+      <div class="splash" role="status">
+        <b>Just for you</b>
+        <strong>One moment</strong>
+        Lighting the lamps…
+      </div>
+    </div>
     <noscript>This calendar needs JavaScript. Turn it on, or open the link in another browser.</noscript>
     <!--page-state-->
   </body>

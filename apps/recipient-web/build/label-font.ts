@@ -5,11 +5,11 @@ import subsetFont from 'subset-font';
 const CAVEAT_PATH = createRequire(import.meta.url).resolve(
   '@fontsource/caveat/files/caveat-latin-500-normal.woff2',
 );
-const PRINTABLE_ASCII = String.fromCodePoint(...Array.from({ length: 95 }, (_, index) => 32 + index));
+const LABEL_CHARACTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789 ,.-&'’";
 
-/** Caveat without accents and alternate glyphs, for labels on the first screen: 17 kB instead of 51 kB. */
+/** Caveat without accents and alternate glyphs, for labels on the first screen: a quarter of the full font's size. */
 export async function createLabelFont(): Promise<Buffer> {
-  return subsetFont(await readFile(CAVEAT_PATH), PRINTABLE_ASCII, {
+  return subsetFont(await readFile(CAVEAT_PATH), LABEL_CHARACTERS, {
     targetFormat: 'woff2',
     noLayoutClosure: true,
   });

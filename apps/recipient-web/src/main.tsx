@@ -13,4 +13,6 @@ function getRequiredElement(id: string): HTMLElement {
 }
 
 const initialState = JSON.parse(getRequiredElement('page-state').textContent) as PageState;
-render(<App initialState={initialState} />, getRequiredElement('app'));
+const container = getRequiredElement('app');
+container.replaceChildren();
+render(<App initialState={initialState} />, container);

@@ -109,6 +109,10 @@
   .header[data-layout='tree'] {
     padding-bottom: min(38lvh, 340px);
 
+    &:has(.cover) {
+      padding-bottom: 20lvh;
+    }
+
     & .title[data-long='false'] {
       font-size: 4.25rem;
     }

@@ -46,7 +46,7 @@ export function DoorButton({ tile, class: className = '', style, children }: Doo
       style={style}
       aria-label={tile.label}
       data-door-index={door.index}
-      data-status={status}
+      data-glowing={tile.isGlowing}
       data-open={status === 'opened' || motion === 'opening'}
       data-motion={motion}
       data-highlighted={tile.isHighlighted}

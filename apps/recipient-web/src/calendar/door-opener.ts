@@ -1,6 +1,6 @@
 import type { RecipientDoor } from '@advent/domain/schemas/recipient';
 import { createContext } from 'preact';
-import { useContext, useState } from 'preact/hooks';
+import { useContext, useEffect, useState } from 'preact/hooks';
 import { openDoor } from '../api/calendar-api';
 import { useRequest, type TrackedRequest } from '../api/use-request';
 import { waitForAnimation } from '../components/motion';
@@ -33,6 +33,11 @@ export function useDoorOpener(preloadOverlay: () => Promise<void>): DoorOpener {
   const [animation, setAnimation] = useState<DoorOpener['animation']>(null);
   const [requestedDoorIndex, setRequestedDoorIndex] = useState<number | null>(null);
 
+  // Starts after the animation's first frame, for a tap that comes before the idle preload.
+  useEffect(() => {
+    if (animation) void preloadOverlay();
+  }, [animation, preloadOverlay]);
+
   function requestOpening(door: RecipientDoor): void {
     // A preview already has every door's content, and records nothing.
     if ('content' in door) {
@@ -54,7 +59,6 @@ export function useDoorOpener(preloadOverlay: () => Promise<void>): DoorOpener {
     const motion = status === 'ready' ? 'opening' : 'shaking';
     setAnimation({ doorIndex: door.index, motion });
     if (status === 'ready') requestOpening(door);
-    void preloadOverlay();
     waitForAnimation(MOTION_DURATIONS_MS[motion], () => {
       setAnimation(null);
       openOverlay(getDoorSegment(door.index));

@@ -18,6 +18,9 @@ export interface DoorTile {
   isColorChosen: boolean;
   pattern: PatternName;
   motion: DoorMotion | undefined;
+  /** Ready to open. In a preview every door is, so none glows. */
+  isGlowing: boolean;
+  /** The next door to open. */
   isHighlighted: boolean;
   hasCountdown: boolean;
   /** Shown on every door of a preview. */
@@ -50,6 +53,7 @@ export function useDoorTiles(): DoorTile[] {
       isColorChosen: calendar.cardColor !== 'mixed' || door.doorStyle?.color !== undefined,
       pattern: getDoorPattern(calendar.scene, door.index),
       motion: animation?.doorIndex === door.index ? animation.motion : undefined,
+      isGlowing: status === 'ready' && !isPreview,
       isHighlighted: door === nextReadyDoor && !isPreview,
       hasCountdown: door === nextLockedDoor,
       dateText: isPreview ? formatShortDate(door.unlockAt, calendar.timeZone) : null,

@@ -24,8 +24,9 @@ export function EnvelopeScreen({ onOpened }: { onOpened: () => void }): VNode {
       <div onClick={openEnvelope}>
         <Envelope label={recipientName} cardText={title} isOpen={isOpen} />
       </div>
-      <Message headingTag="h1" eyebrow="Special delivery" title="Someone made this for you">
-        {length} doors, and a little surprise for each day.
+      {/* The fixed line break gives the fallback font the same height, so nothing shifts when Fraunces loads. */}
+      <Message headingTag="h1" eyebrow="Special delivery" title={'Someone made\nthis for you'}>
+        {length} doors, one for each day.
       </Message>
       <Button onClick={openEnvelope}>Break the seal</Button>
     </ScenicPage>

@@ -13,7 +13,7 @@ function describeReadyDoors(calendar: RecipientCalendar): string {
 
 /** The line under the title, such as "Door 7 is ready · 17 days to go". */
 export function getStatusLine(calendar: RecipientCalendar): string {
-  if (calendar.viewer !== 'recipient') return 'Preview · Every door opens and nothing is saved';
+  if (calendar.viewer !== 'recipient') return 'Preview · Tap any door';
   if (listDoorsByStatus(calendar, 'opened').length === calendar.length) return 'Every door is open';
 
   const lockedCount = listDoorsByStatus(calendar, 'locked').length;

@@ -14,6 +14,7 @@
 }
 
 .button {
+  position: relative;
   gap: 8px;
   min-height: 54px;
   padding: 8px 22px;

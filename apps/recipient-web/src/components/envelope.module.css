@@ -1,7 +1,7 @@
 .envelope {
   position: relative;
   display: block;
-  width: min(90%, 360px);
+  width: min(90%, clamp(240px, 37dvh, 380px));
   aspect-ratio: 3 / 2;
   margin: 0 auto 16px;
   container-type: inline-size;

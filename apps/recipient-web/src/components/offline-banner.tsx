@@ -17,7 +17,7 @@ export function OfflineBanner(): VNode {
         <p class={styles.banner}>
           <CloudOff size={20} />
           <span>
-            <b>You’re offline.</b> New doors open once you’re back.
+            <b>You’re offline.</b> Reconnect to open a door.
           </span>
         </p>
       )}

@@ -9,7 +9,7 @@
   overflow: hidden auto;
   overscroll-behavior: contain;
   border: 0;
-  background: none;
+  background: var(--scene-zenith);
   color: inherit;
   scroll-padding-block: 96px;
   animation: fade-in 260ms;
@@ -17,6 +17,10 @@
   &[open] {
     display: flex;
     flex-direction: column;
+  }
+
+  & > * {
+    flex: none;
   }
 
   &::backdrop {
@@ -48,7 +52,7 @@
   width: 100%;
   max-width: var(--content-width);
   margin: auto;
-  padding-block: 32px 28px;
+  padding-block: clamp(22px, 3.6dvh, 32px) 24px;
   animation: grow 520ms var(--ease-out);
 }
 
@@ -61,7 +65,7 @@
   max-width: 380px;
   min-height: 64px;
   margin-inline: auto;
-  padding-bottom: max(24px, env(safe-area-inset-bottom));
+  padding-bottom: max(min(24px, 2.4dvh), env(safe-area-inset-bottom));
 
   &:empty {
     position: static;

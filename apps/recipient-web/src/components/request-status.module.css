@@ -1,4 +1,5 @@
 .status {
+  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;

@@ -1,4 +1,5 @@
 .form {
+  position: relative;
   display: grid;
   gap: 12px;
 }

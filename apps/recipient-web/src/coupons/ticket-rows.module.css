@@ -37,7 +37,7 @@
 }
 
 .title {
-  font-size: 1.4rem;
+  font-size: min(1.4rem, 9vw);
 }
 
 .detail {

@@ -19,7 +19,9 @@ export function CalendarFooter(): VNode {
   if (calendar.viewer !== 'recipient') {
     return (
       <footer class={styles.footer}>
-        <p class={styles.note}>This is how {calendar.recipientName} will see it, one door a day.</p>
+        <p class={styles.note}>
+          This is how {calendar.recipientName} will see it, one door a day. Nothing you tap here is saved.
+        </p>
       </footer>
     );
   }

@@ -14,7 +14,7 @@
 }
 
 .code {
-  font: 700 1.55rem / 1.35 var(--font-interface);
+  font: 700 min(1.55rem, 6.4vw) / 1.35 var(--font-interface);
   font-variant-numeric: tabular-nums;
   letter-spacing: 0.08em;
   text-wrap: balance;

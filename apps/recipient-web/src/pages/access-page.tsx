@@ -1,6 +1,6 @@
 import type { PageState, RecipientCalendar } from '@advent/domain/schemas/recipient';
 import type { VNode } from 'preact';
-import { LinkButton } from '../components/button';
+import { Button, LinkButton } from '../components/button';
 import { Message } from '../components/message';
 import { Moon } from '../components/moon';
 import { ScenicPage } from '../components/scenic-page';
@@ -15,6 +15,10 @@ const NOTICES = {
   'not-found': {
     title: 'We can’t find this calendar',
     explanation: 'Check that you have the whole link, or ask the sender to share it again.',
+  },
+  unavailable: {
+    title: 'We can’t open your calendar right now',
+    explanation: 'Everything in it is safe. Please try again in a moment.',
   },
   'link-expired': {
     title: 'This preview has expired',
@@ -37,6 +41,7 @@ function AccessContent({ pageState }: AccessPageProps): VNode {
       <Message headingTag="h1" title={title}>
         {explanation}
       </Message>
+      {pageState.access === 'unavailable' && <Button onClick={() => location.reload()}>Try again</Button>}
       {pageState.access === 'not-found' && (
         <LinkButton href="/keep" variant="text">
           I have a keep code

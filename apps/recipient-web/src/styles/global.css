@@ -6,7 +6,8 @@
 }
 
 :root {
-  --font-display: Fraunces, Georgia, serif;
+  --font-display: Fraunces, var(--font-system-serif);
+  --font-system-serif: Georgia, 'Noto Serif', serif;
   --font-interface: 'Figtree Variable', system-ui, sans-serif;
   --font-script: Caveat, var(--font-display);
   --font-script-label: 'Caveat Label', var(--font-script);
@@ -123,6 +124,33 @@ svg {
   border-radius: inherit;
   background: var(--card-accent);
   mask: var(--pattern) center;
+}
+
+/*
+ * Shown while the script loads. It uses system fonts only, so that no font download competes with
+ * the script, and so that the browser initializes its text rendering during the wait.
+ */
+.splash {
+  display: grid;
+  place-content: center;
+  gap: 8px;
+  height: 100dvh;
+  background: radial-gradient(120% 80% at 50% 48%, #1b4068, #091626);
+  color: var(--soft-text);
+  font-family: system-ui, sans-serif;
+  text-align: center;
+
+  & b {
+    color: var(--color-primary);
+    font-size: 0.75rem;
+    letter-spacing: 0.14em;
+    text-transform: uppercase;
+  }
+
+  & strong {
+    color: var(--color-text);
+    font: 600 2rem var(--font-system-serif);
+  }
 }
 
 .visually-hidden {

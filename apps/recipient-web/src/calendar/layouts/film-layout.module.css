@@ -85,19 +85,7 @@
   font: 500 0.56em / 1 var(--font-script-label);
 }
 
-.edgeNumber {
-  position: absolute;
-  top: calc(100% + 3px);
-  left: 4px;
-  z-index: 1;
-  padding-inline: 7px;
-  background: #120c09;
-  color: #f6a94a;
-  font-size: 10px;
-  font-weight: 700;
-}
-
-.frame[data-status='ready'] {
+.frame[data-glowing='true'] {
   box-shadow: 0 0 0 1.5px var(--lamplight);
 }
 

@@ -16,13 +16,12 @@ function FilmFrame({ tile }: { tile: DoorTile }): VNode {
   return (
     <DoorButton tile={tile} class={styles.frame} style={{ '--leak-position': `${(door.index * 37) % 100}%` }}>
       <span class={styles.print}>
-        <DoorThumbnail door={door} />
+        <DoorThumbnail tile={tile} />
       </span>
       <span class={`display ${styles.negative}`} data-tinted={tile.isColorChosen}>
         {door.index}
         {tile.isHighlighted && <span class={styles.prompt}>open me</span>}
       </span>
-      <span class={styles.edgeNumber}>{door.index}</span>
     </DoorButton>
   );
 }

@@ -63,23 +63,6 @@
     0 0 16px #ffcf7033;
 }
 
-.openedIndex {
-  position: absolute;
-  right: 5px;
-  bottom: 5px;
-  min-width: 19px;
-  padding: 2px 4px;
-  border-radius: 10px;
-  background: #0c1b2ce0;
-  font-size: 11px;
-  font-weight: 700;
-}
-
-/* A preview shows the door's date in the same corner. */
-.door:has(> :nth-child(3)) .openedIndex {
-  display: none;
-}
-
 .flap {
   flex-direction: column;
   box-shadow:
@@ -136,7 +119,7 @@
   font-size: 2.1em;
 }
 
-.door[data-status='ready'] > .flap {
+.door[data-glowing='true'] > .flap {
   box-shadow: 0 0 0 1.5px #ffd98acc;
 }
 

@@ -23,8 +23,7 @@ function GridDoor({ tile, position, size }: GridDoorProps): VNode {
       style={{ order: position }}
     >
       <span class={styles.interior}>
-        <DoorThumbnail door={door} />
-        {tile.status === 'opened' && <span class={styles.openedIndex}>{door.index}</span>}
+        <DoorThumbnail tile={tile} />
       </span>
       <span class={`patterned ${styles.flap}`} data-pattern={tile.pattern}>
         {size === 'large' && <Star class={styles.star} fill="currentColor" />}

@@ -41,11 +41,15 @@
   font-size: calc(var(--scale) * 1em);
   outline-offset: -1px;
 
+  &[data-motion='opening'] {
+    scale: 1.55;
+  }
+
   &:focus-visible {
     box-shadow: 0 0 0 5px var(--color-background);
   }
 
-  &[data-status='ready']::before {
+  &[data-glowing='true']::before {
     content: '';
     position: absolute;
     inset: -1.6em -2.4em -2.4em;
@@ -88,8 +92,9 @@
   filter: drop-shadow(0 0 1.5px #f6d9a0);
 }
 
-[data-card-color='cream'] > .ornament {
-  filter: drop-shadow(0 1px 1px #0007);
+/* Pale ribbons need an edge against the snow. */
+.ornament[data-shape='gift'] {
+  filter: drop-shadow(0 1px 1px #0006);
 }
 
 .index {
@@ -100,6 +105,21 @@
 
 [data-shape='bauble'] > .index {
   top: 39%;
+}
+
+.prompt {
+  position: absolute;
+  top: 97%;
+  left: 50%;
+  z-index: 1;
+  padding: 0 0.45em 0.12em 0.35em;
+  border-radius: 0.25em;
+  background: var(--lamplight);
+  box-shadow: 0 2px 6px #0007;
+  color: #4a1018;
+  font: 500 1.7em / 1 var(--font-script-label);
+  white-space: nowrap;
+  transform: translateX(-50%) rotate(-5deg);
 }
 
 .check {
@@ -121,7 +141,8 @@
 
 [data-motion='opening'] {
   & > [data-shape='bauble'] {
-    animation: spin 700ms ease-in-out;
+    transform-origin: 50% 56%;
+    animation: spin 560ms var(--ease-out);
 
     &::after {
       animation: lift 400ms 300ms var(--ease-out) both;
@@ -156,7 +177,7 @@
 
 @keyframes spin {
   to {
-    transform: perspective(30em) rotateY(2turn);
+    transform: rotate(1turn);
   }
 }
 
@@ -201,7 +222,7 @@
 /* The whole tree fits the viewport's height. */
 @media (min-width: 1000px) {
   /* The scene stands behind the hills, under the title. */
-  .tree::after {
+  .tree[data-has-cover='false']::after {
     content: '';
     position: absolute;
     top: 38.6em;

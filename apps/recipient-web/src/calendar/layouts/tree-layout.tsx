@@ -27,17 +27,18 @@ function TreeDoor({ tile, slot }: { tile: DoorTile; slot: TreeSlot }): VNode {
       <span class={styles.ornament} data-shape={door.doorStyle?.shape ?? slot.defaultShape}>
         <span class={`display ${styles.index}`}>{door.index}</span>
       </span>
+      {tile.isHighlighted && <span class={styles.prompt}>open me</span>}
       {tile.status === 'opened' && !tile.motion && <Check class={styles.check} strokeWidth={3.5} />}
     </DoorButton>
   );
 }
 
 export function TreeLayout(): VNode {
-  const { length, layoutSeed } = useCalendar();
+  const { length, layoutSeed, cover } = useCalendar();
   const slots = computeTreeSlots(length, layoutSeed);
   return (
     <div class={styles.container}>
-      <div class={styles.tree} data-length={length}>
+      <div class={styles.tree} data-length={length} data-has-cover={cover !== null}>
         {useDoorTiles().map((tile, index) => (
           <TreeDoor key={tile.door.index} tile={tile} slot={getCyclicItem(slots, index)} />
         ))}

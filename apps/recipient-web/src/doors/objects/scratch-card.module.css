@@ -14,6 +14,11 @@
   color: var(--ink-accent);
   text-align: center;
 
+  &:not(:has(img)) {
+    background: repeating-conic-gradient(#f6d9a04d 0 10deg, #0000 0 20deg);
+    box-shadow: inset 0 0 0 1px #e3b04f;
+  }
+
   & > p {
     padding: 20px 16px;
   }

@@ -8,8 +8,9 @@
   flex-wrap: wrap;
   gap: 10px;
 
-  & > * {
+  & > a {
     flex: 1 1 auto;
+    padding-inline: 14px;
   }
 }
 
