@@ -1,6 +1,7 @@
 import { truncateCodePoints } from '@advent/domain/text';
 import type { Page } from '@playwright/test';
 import type { DoorSeed } from '../../apps/mobile-dev/src/browser/calendar-seed';
+import { drawStroke, SAMPLE_STROKES } from '../support/app-handwriting';
 import { createPhotoUri, readVoiceNoteUri } from '../support/app-media';
 import { SMALL_PHONE_VIEWPORT } from '../support/app-samples';
 import { expect, test } from '../support/app-test';
@@ -239,4 +240,24 @@ test('opened doors', async ({ app, page }) => {
   await clickButton(page, 'Move to another door');
   await expect(page.getByRole('button', { name: 'Door 9 · Empty' })).toBeInViewport();
   await app.saveScreenshots('door-state-retained-move');
+});
+
+test('an opened handwritten note', async ({ app, page }) => {
+  const { path, shareToken } = await app.seedCalendar({
+    doors: { 2: { type: 'question', text: 'Tea or coffee?' } },
+    stage: 'sent',
+  });
+  await app.open(`${path}/doors/1`);
+  await clickButton(page, 'Handwriting');
+  await drawStroke(page, SAMPLE_STROKES.heart);
+  const doorResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/doors/1') && response.request().method() === 'PUT',
+  );
+  await clickButton(page, 'Save');
+  await doorResponse;
+  await app.setTime('2026-12-01T09:00:00Z');
+  await page.request.post(`${app.serverOrigin}/api/shared/${shareToken}/doors/1/open`);
+  await app.open(`${path}/doors/1`);
+  await expect(page.getByText('Sam has opened this door.')).toBeVisible();
+  await app.saveScreenshots('door-state-opened-handwriting');
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as calendarEditor from '../../src/features/calendar-editor/editor-screen';
+import * as doorGrid from '../../src/features/calendar-editor/door-grid';
 import * as footer from '../../src/features/door-editor/door-footer';
 import * as header from '../../src/features/door-editor/door-header';
 import * as stylePicker from '../../src/features/door-editor/door-style-picker';
@@ -10,7 +10,7 @@ import { enterText, pressControl, renderDraftEditor } from '../support/screen-ac
 
 test('10 keystrokes render the form 10 times and nothing else', async () => {
   const components = {
-    EditorScreen: jest.spyOn(calendarEditor, 'EditorScreen'),
+    DoorGrid: jest.spyOn(doorGrid, 'DoorGrid'),
     EditableDoor: jest.spyOn(editableDoor, 'EditableDoor'),
     DoorHeader: jest.spyOn(header, 'DoorHeader'),
     SyncStatus: jest.spyOn(syncStatus, 'SyncStatus'),
@@ -34,7 +34,7 @@ test('10 keystrokes render the form 10 times and nothing else', async () => {
     Object.entries(components).map(([name, spy]) => [name, spy.mock.calls.length]),
   );
   expect(renderCounts).toEqual({
-    EditorScreen: 0,
+    DoorGrid: 0,
     EditableDoor: 0,
     DoorHeader: 0,
     SyncStatus: 0,

@@ -19,8 +19,11 @@ export async function renderDoor(
     getStoredDoor: (index = doorIndex) => runtime.store.getState().calendars[calendarId]?.doors[index - 1],
     /** Waits for the sync, then returns the door's content as the server stores it. */
     async getServerContent() {
-      await act(() => runtime.sync.confirmCalendar(calendarId));
-      return (await runtime.api.getCalendar(calendarId)).doors[doorIndex - 1]?.content;
+      const calendar = await act(async () => {
+        await runtime.sync.confirmCalendar(calendarId);
+        return runtime.api.getCalendar(calendarId);
+      });
+      return calendar.doors[doorIndex - 1]?.content;
     },
   };
 }

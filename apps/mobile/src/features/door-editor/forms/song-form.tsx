@@ -7,6 +7,7 @@ import { TextField } from '../../../components/text-field';
 import type { FormProps } from '../door-props';
 import { SongPreview } from '../previews/song-preview';
 import { NoteField } from './note-field';
+import { TitleField } from './title-field';
 
 export function SongForm({ door, draft, onChange }: FormProps<'song'>): ReactElement {
   const artistInput = useRef<TextInput>(null);
@@ -23,24 +24,21 @@ export function SongForm({ door, draft, onChange }: FormProps<'song'>): ReactEle
   return (
     <>
       <SongPreview door={door} draft={draft} />
-      <TextField
+      <TitleField
         label="Song title"
         placeholder="What’s it called?"
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => artistInput.current?.focus()}
-        maxCodePoints={TEXT_LIMITS.doorTitle}
         value={draft.title}
         onChangeText={(title) => onChange({ title })}
       />
-      <TextField
+      <TitleField
         ref={artistInput}
         label="Artist"
         placeholder="Who plays it?"
         autoCapitalize="words"
-        returnKeyType="done"
-        maxCodePoints={TEXT_LIMITS.doorTitle}
         value={draft.artist}
         onChangeText={(artist) => onChange({ artist })}
       />

@@ -1,13 +1,12 @@
-import { TEXT_LIMITS } from '@advent/domain/limits';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/button';
-import { TextField } from '../../../components/text-field';
 import type { FormProps } from '../door-props';
 import { RecorderPanel } from '../voice/recorder-panel';
 import { RecordingNotice } from '../voice/recording-notice';
 import { useVoiceRecording } from '../voice/use-voice-recording';
 import { VoicePlayer } from '../voice/voice-player';
+import { TitleField } from './title-field';
 
 export function VoiceForm({ door, draft, onChange }: FormProps<'voice'>): ReactElement {
   const [isRerecording, setIsRerecording] = useState(false);
@@ -45,11 +44,9 @@ export function VoiceForm({ door, draft, onChange }: FormProps<'voice'>): ReactE
           onPress={() => setIsRerecording(false)}
         />
       )}
-      <TextField
+      <TitleField
         label="Cassette label"
         placeholder="play this before bed"
-        returnKeyType="done"
-        maxCodePoints={TEXT_LIMITS.doorTitle}
         value={draft.title}
         onChangeText={(title) => onChange({ title })}
       />

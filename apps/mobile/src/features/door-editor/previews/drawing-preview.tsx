@@ -2,6 +2,7 @@ import { MATERIAL_COLORS } from '@advent/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../../components/media-image';
+import { PAPER_SIZE } from '../../handwriting/ink';
 import type { PreviewProps } from '../door-props';
 import { PREVIEW_SHADOW, PreviewStage } from './preview-stage';
 
@@ -30,7 +31,7 @@ export function DrawingPreview({ door, draft }: PreviewProps<'handwriting'>): Re
 
 const styles = StyleSheet.create({
   paper: {
-    width: 232,
+    aspectRatio: PAPER_SIZE.width / PAPER_SIZE.height,
     height: 290,
     backgroundColor: MATERIAL_COLORS.paper,
     boxShadow: PREVIEW_SHADOW,

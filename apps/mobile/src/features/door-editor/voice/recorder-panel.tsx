@@ -8,9 +8,10 @@ import { RecordingDial } from './recording-dial';
 import type { VoiceRecording } from './use-voice-recording';
 import { Waveform } from './waveform';
 
-const MAX_DIAL_SIZE = 210;
-// Leaves room for the record button on a short phone.
-const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.24;
+const DIAL_SIZE = 204;
+// The compact dial leaves room for the record button on a short phone.
+const COMPACT_DIAL_SIZE = 120;
+const SHORT_WINDOW_HEIGHT = 720;
 
 const PHASE_CAPTIONS: Record<VoiceRecording['phase'], string> = {
   idle: 'Tap to record',
@@ -22,7 +23,7 @@ const PHASE_CAPTIONS: Record<VoiceRecording['phase'], string> = {
 export function RecorderPanel({ recording }: { recording: VoiceRecording }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const dialSize = Math.min(MAX_DIAL_SIZE, useWindowDimensions().height * DIAL_TO_WINDOW_HEIGHT_RATIO);
+  const dialSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? COMPACT_DIAL_SIZE : DIAL_SIZE;
   const { phase, levels } = recording;
   const isRecording = phase === 'recording';
   const isBusy = phase === 'starting' || phase === 'saving';
