@@ -3,7 +3,7 @@ import { createCoupon, createPrompt, createQuestion, createScratchCard, type Tem
 export const FRIEND_TEMPLATE: Template = {
   leadingDoors: [
     createScratchCard("Yes, I made you a whole calendar. Try to act surprised that I'm this thoughtful."),
-    createPrompt('photo', 'Add the oldest photo of you two. Apologize for the haircuts.'),
+    createPrompt('photo', 'Add the oldest photo of you two. Apologise for the haircuts.'),
     createCoupon('Coffee, on me', 'The large one, with the silly extras, and something from the cake shelf.'),
     createQuestion('What was your honest first impression of me?'),
     createPrompt('photo', 'Add a photo from a night you still talk about.'),

@@ -8,7 +8,7 @@ export const PARTNER_TEMPLATE: Template = {
     createQuestion('Which ordinary day with me would you live again?'),
     createPrompt('photo', "Add a photo of them that they don't know you love. Tell them why."),
     createPrompt('song', 'Pick the song that makes you think of them within three notes.'),
-    createScratchCard('You are my favorite part of every room you walk into.'),
+    createScratchCard('You are my favourite part of every room you walk into.'),
     createCoupon(
       'Full control of the remote',
       "One whole evening. I won't sigh, and I won't ask who that is.",
@@ -19,7 +19,10 @@ export const PARTNER_TEMPLATE: Template = {
     createCoupon('A twenty-minute back rub', 'The full twenty. You may set a timer.'),
     createPrompt('photo', 'Add the photo that makes you both laugh.'),
     createScratchCard("Whatever today throws at you, I'm on your side. Even the parts where you're wrong."),
-    createPrompt('clue', 'Hide their favorite treat somewhere at home, and write a riddle that leads to it.'),
+    createPrompt(
+      'clue',
+      'Hide their favourite treat somewhere at home, and write a riddle that leads to it.',
+    ),
     createQuestion('If we had a free weekend and a full tank, where would we wake up?'),
     createPrompt('photo', 'Add a photo of an ordinary day together. Say why you kept it.'),
     createCoupon('The chore you hate most', "Name it and it's mine. No speeches about it afterwards."),
