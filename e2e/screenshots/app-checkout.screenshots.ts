@@ -81,7 +81,7 @@ test('uploads', async ({ app, page }) => {
 
   await page.route('**/media/**', (route) => route.fulfill(createErrorResponse(422, 'MEDIA_UNDECODABLE')));
   await app.open(`${path}/send`);
-  await saveState(app, 'send-upload-failed', 'Some doors aren’t saved yet.');
+  await saveState(app, 'send-upload-failed', 'Door 2 isn’t saved yet.');
 });
 
 test('sent', async ({ app, page }) => {

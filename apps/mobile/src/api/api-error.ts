@@ -45,8 +45,12 @@ export function getErrorCode(error: unknown): ApiErrorCode | null {
 }
 
 /** Returns true when repeating the same request later can succeed. */
+export function isTransientCode(code: ApiErrorCode): boolean {
+  return TRANSIENT_CODES.includes(code);
+}
+
 export function isTransientError(error: unknown): boolean {
-  return !(error instanceof ApiError) || TRANSIENT_CODES.includes(error.code);
+  return !(error instanceof ApiError) || isTransientCode(error.code);
 }
 
 function parseJson(body: string): unknown {

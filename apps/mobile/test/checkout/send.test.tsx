@@ -50,14 +50,27 @@ test('disables payment offline', async () => {
 });
 
 test('disables payment until the server has confirmed every door', async () => {
-  const { device, runtime, calendarId, openSendScreen } = await createCheckout();
+  const { device, runtime, calendarId } = await createCheckout();
   runtime.actions.editDoor(calendarId, 3, createDoorDraft({ type: 'clue', text: 'Under the stairs' }));
   const doorRequest = device.network.hold(/^PUT .*doors\/3/);
-  await openSendScreen();
+  await renderApp(device, runtime, `/calendars/${calendarId}/send`);
   await act(() => doorRequest.reached);
   expect(await screen.findByRole('button', { name: PAY_LABEL })).toBeDisabled();
 
   doorRequest.release();
+
+  await waitFor(() => expect(screen.getByRole('button', { name: PAY_LABEL })).toBeEnabled());
+});
+
+test('names the door whose upload failed, and enables payment after a retry', async () => {
+  const { device, runtime, calendarId } = await createCheckout();
+  await runtime.actions.fillWithPhotos(calendarId, [await device.createPhoto()]);
+  const restoreNetwork = device.network.fail(/^PUT .*media/);
+  await renderApp(device, runtime, `/calendars/${calendarId}/send`);
+  await screen.findByText('Door 3 isn’t saved yet.');
+
+  restoreNetwork();
+  await pressButton('Try saving again');
 
   await waitFor(() => expect(screen.getByRole('button', { name: PAY_LABEL })).toBeEnabled());
 });

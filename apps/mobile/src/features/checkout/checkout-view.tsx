@@ -1,12 +1,8 @@
 import { hasPastDates } from '@advent/domain/schedule';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
-import { getErrorCodeText } from '../../api/error-text';
-import { Banner } from '../../components/banner';
 import { ConnectionBanner } from '../../components/connection-banner';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
-import { useRuntime } from '../../runtime-context';
 import { useCalendarSyncState, useDoorSummaries, useToday } from '../../store/hooks';
 import type { CalendarSummary } from '../../store/selectors';
 import { EmptyDoorsNotice } from './empty-doors-notice';
@@ -14,11 +10,11 @@ import { EnvelopeBanner } from './envelope-banner';
 import { PastDatesNotice } from './past-dates-notice';
 import { PaymentFooter } from './payment-footer';
 import { SendSummary } from './send-summary';
+import { SyncFailureNotice } from './sync-failure-notice';
 import { getSyncReason } from './sync-text';
 
 export function CheckoutView({ calendar }: { calendar: CalendarSummary }): ReactElement {
   const { id, settings } = calendar;
-  const { sync } = useRuntime();
   const syncState = useCalendarSyncState(id);
   const today = useToday(settings.timeZone);
   const emptyDoors = useDoorSummaries(id).filter((door) => door.status !== 'filled');
@@ -36,15 +32,7 @@ export function CheckoutView({ calendar }: { calendar: CalendarSummary }): React
       footer={<PaymentFooter product="send" calendarId={id} disabledReason={getDisabledReason()} />}
     >
       <ConnectionBanner />
-      {'errorCode' in syncState && (
-        <Banner
-          icon={CloudAlert}
-          tone="danger"
-          title="Some doors aren’t saved yet."
-          message={getErrorCodeText(syncState.errorCode)}
-          action={{ label: 'Try saving again', onPress: sync.retry }}
-        />
-      )}
+      {'errorCode' in syncState && <SyncFailureNotice calendarId={id} errorCode={syncState.errorCode} />}
       {needsNewDates && <PastDatesNotice calendar={calendar} today={today} />}
       <EnvelopeBanner settings={settings} />
       <EmptyDoorsNotice

@@ -11,6 +11,7 @@ import { List, ListRow } from '../../components/list';
 import { navigateBack } from '../../components/navigate-back';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
 import { useServices } from '../../services/use-services';
 import { formatInstantDay } from '../activity/date-text';
 import { RecipientKeepSwitch } from '../activity/recipient-keep-switch';
@@ -37,6 +38,8 @@ function KeepBenefits({ recipientName }: { recipientName: string }): ReactElemen
 function KeepContent({ calendar }: { calendar: CreatorCalendar }): ReactElement {
   const timeZone = useServices().clock.getTimeZone();
   const { id, title, keptByCreator: isKept, purgeAt } = calendar;
+  const heading = isKept ? 'Yours to keep' : 'Too good to lose';
+  useAnnouncement(heading);
   return (
     <Screen
       header={<Header title="Keep forever" subtitle={title} />}
@@ -54,7 +57,7 @@ function KeepContent({ calendar }: { calendar: CreatorCalendar }): ReactElement 
       </SceneBanner>
       <View aria-live="polite" style={styles.introduction}>
         <Text role="heading" variant="title" isCentered>
-          {isKept ? 'Yours to keep' : 'Too good to lose'}
+          {heading}
         </Text>
         <Text color="textMuted" isCentered>
           {purgeAt

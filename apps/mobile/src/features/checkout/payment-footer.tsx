@@ -1,3 +1,4 @@
+import { RETENTION_DAYS } from '@advent/domain/limits';
 import type { Product } from '@advent/domain/options';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Send from 'lucide-react-native/icons/send';
@@ -9,8 +10,18 @@ import { CheckoutNotice } from './checkout-notice';
 import { type Checkout, useCheckout } from './use-checkout';
 
 const PRODUCT_DETAILS = {
-  send: { icon: Send, verb: 'send', creditLabel: 'Send with your credit' },
-  keep: { icon: InfinityIcon, verb: 'keep it', creditLabel: 'Keep it with your credit' },
+  send: {
+    icon: Send,
+    verb: 'send',
+    creditLabel: 'Send with your credit',
+    terms: `One payment. Lasts until ${RETENTION_DAYS} days after the last door.`,
+  },
+  keep: {
+    icon: InfinityIcon,
+    verb: 'keep it',
+    creditLabel: 'Keep it with your credit',
+    terms: 'One payment. No subscription.',
+  },
 };
 
 function getButtonProps(checkout: Checkout, product: Product): ComponentProps<typeof Button> {
@@ -49,7 +60,7 @@ export function PaymentFooter({ product, calendarId, disabledReason }: PaymentFo
       <CheckoutNotice checkout={checkout} />
       <Button {...buttonProps} />
       <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.4}>
-        {checkout.hasCredit ? 'An earlier purchase covers this one.' : 'One payment. No subscription.'}
+        {checkout.hasCredit ? 'An earlier purchase covers this one.' : PRODUCT_DETAILS[product].terms}
       </Text>
     </>
   );

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     paddingVertical: 9,
     borderRadius: 10,
+    overflow: 'hidden',
     backgroundColor: CARD_PALETTES.midnight.base,
     color: text,
     fontSize: 18,

@@ -8,6 +8,7 @@ import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
 import { useServices } from '../../services/use-services';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { formatInstantDay } from '../activity/date-text';
@@ -50,6 +51,7 @@ export function SentView({ calendar, shareToken, onDone }: SentViewProps): React
   const windowSize = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const url = `${apiUrl}/c/${shareToken}`;
+  useAnnouncement('Wrapped and ready');
 
   function shareLink(): void {
     void sharing.shareText(
@@ -79,7 +81,7 @@ export function SentView({ calendar, shareToken, onDone }: SentViewProps): React
       <View style={styles.introduction}>
         <Text
           role="heading"
-          aria-live="polite"
+
           variant={windowSize.width < 360 ? 'title' : 'hero'}
           isCentered
         >
@@ -111,5 +113,9 @@ const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   introduction: { gap: 6 },
   cardArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { borderRadius: 24, boxShadow: '0 6px 16px #00000040', transform: [{ rotate: '-1.5deg' }] },
+  card: {
+    borderRadius: 24,
+    boxShadow: '0 0 0 1px #FFFFFF24, 0 6px 16px #00000040',
+    transform: [{ rotate: '-1.5deg' }],
+  },
 });

@@ -11,7 +11,7 @@ const IMAGE_MIME_TYPE = 'image/png';
 // Expo reports a dismissed directory picker (iOS, Android) or print dialog (iOS) as an error.
 const DISMISSAL_ERROR_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED', 'ERR_PRINT_INCOMPLETE'];
 
-function ignoreDismissal(error: { code?: string }): null {
+function ignoreDismissal(error: Error & { code?: string }): null {
   if (DISMISSAL_ERROR_CODES.includes(error.code ?? '')) return null;
   throw error;
 }
