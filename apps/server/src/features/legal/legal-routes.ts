@@ -4,9 +4,11 @@ import type { App, AppContext } from '../../app-context';
 import { BODY_FONT_PATH, HEADING_FONT_PATH } from './legal-styles';
 import { LEGAL_PAGES, renderLegalPage } from './render-legal-page';
 
-const FONT_MODULES = {
-  [HEADING_FONT_PATH]: '@fontsource/fraunces/files/fraunces-latin-600-normal.woff2',
-  [BODY_FONT_PATH]: '@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2',
+const require = createRequire(import.meta.url);
+
+const FONT_FILE_PATHS = {
+  [HEADING_FONT_PATH]: require.resolve('@fontsource/fraunces/files/fraunces-latin-600-normal.woff2'),
+  [BODY_FONT_PATH]: require.resolve('@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2'),
 };
 
 export function registerLegalRoutes(app: App, { config }: AppContext): void {
@@ -17,8 +19,7 @@ export function registerLegalRoutes(app: App, { config }: AppContext): void {
     );
   }
 
-  for (const [path, moduleName] of Object.entries(FONT_MODULES)) {
-    const filePath = createRequire(import.meta.url).resolve(moduleName);
+  for (const [path, filePath] of Object.entries(FONT_FILE_PATHS)) {
     app.get(path, { schema: { hide: true } }, async (_request, reply) =>
       reply
         .type('font/woff2')
