@@ -1,11 +1,12 @@
 import { defineConfig } from 'vite';
+import { addCompileHint } from './build/compile-hint-plugin';
 import { emitDesignAssets } from './build/design-assets-plugin';
 import { inlineEntryStylesheet } from './build/inline-stylesheet-plugin';
 import { precompressAssets } from './build/precompress-plugin';
 
 // The plugins import TypeScript workspace packages, so the build script runs Vite under tsx.
 export default defineConfig({
-  plugins: [emitDesignAssets(), inlineEntryStylesheet(), precompressAssets()],
+  plugins: [emitDesignAssets(), inlineEntryStylesheet(), addCompileHint(), precompressAssets()],
   build: {
     // The Content Security Policy allows fonts only from the page's own origin, not from data: URLs.
     assetsInlineLimit: 0,

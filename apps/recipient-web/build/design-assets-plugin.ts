@@ -16,7 +16,7 @@ export function emitDesignAssets(): Plugin {
       const emitAsset = (name: string, source: string | Uint8Array): string =>
         `/${this.getFileName(this.emitFile({ type: 'asset', name, source }))}`;
 
-      const themeCss = createThemeCss((name, svg) => `url(${emitAsset(`${name}.svg`, svg)})`);
+      const themeCss = await createThemeCss((name, source) => `url(${emitAsset(name, source)})`);
       const labelFontUrl = emitAsset('caveat-label.woff2', await createLabelFont());
       const iconUrl = emitAsset(
         'icon.svg',

@@ -1,20 +1,23 @@
 import { drawCassette, drawCassetteReel } from '@advent/design/artwork/cassette';
 import { ENVELOPE_PARTS, ENVELOPE_VIEW_BOX } from '@advent/design/artwork/envelope';
 import { drawMoon } from '@advent/design/artwork/moon';
-import { drawPatternTile } from '@advent/design/artwork/patterns';
+import { drawPatternTile, PATTERN_TILE_SIZE } from '@advent/design/artwork/patterns';
 import { drawSceneIllustration } from '@advent/design/artwork/scene-illustration';
 import { drawStarField } from '@advent/design/artwork/star-field';
 import { drawStreetMap } from '@advent/design/artwork/street-map';
 import { wrapSvg } from '@advent/design/artwork/svg';
 import { drawTree, drawTreeGround, TREE_GROUND_COLORS } from '@advent/design/artwork/tree';
-import { SCENE_THEMES } from '@advent/design/scenes';
+import { SCENE_THEMES, type PatternName } from '@advent/design/scenes';
 import { CARD_PALETTES, MATERIAL_COLORS, THEME_COLORS } from '@advent/design/tokens';
 import { CARD_COLORS, DOOR_SHAPES, SCENES, type Scene } from '@advent/domain/options';
+import sharp from 'sharp';
 import { drawDoorSprite } from './door-sprite';
 import { drawParticleTile } from './particle-tile';
 
-/** Writes `svg` to a file and returns its CSS `url()`. */
-type EmitSvg = (name: string, svg: string) => string;
+/** Writes `source` to a hashed file and returns its CSS `url()`. */
+type EmitFile = (fileName: string, source: string | Uint8Array) => string;
+
+const PATTERN_PIXEL_RATIO = 3;
 
 /** Turns `{ textMuted: '#fff' }` into the custom property `--<prefix>text-muted`. */
 function createRule(selector: string, prefix: string, values: object): string {
@@ -25,7 +28,7 @@ function createRule(selector: string, prefix: string, values: object): string {
   return `${selector}{${declarations.join(';')}}`;
 }
 
-function createArtworkRule(emitSvg: EmitSvg): string {
+function createArtworkRule(emitFile: EmitFile): string {
   const artwork = {
     stars: drawStarField(390, 844),
     moon: drawMoon(),
@@ -37,40 +40,46 @@ function createArtworkRule(emitSvg: EmitSvg): string {
     'envelope-flap': wrapSvg(ENVELOPE_VIEW_BOX, ENVELOPE_PARTS.flap),
     'envelope-seal': wrapSvg(ENVELOPE_VIEW_BOX, ENVELOPE_PARTS.seal),
   };
-  const urls = Object.entries(artwork).map(([name, svg]) => [name, emitSvg(name, svg)] as const);
+  const urls = Object.entries(artwork).map(([name, svg]) => [name, emitFile(`${name}.svg`, svg)] as const);
   return createRule(':root', 'artwork-', Object.fromEntries(urls));
 }
 
-function createSceneRule(scene: Scene, emitSvg: EmitSvg): string {
+function createSceneRule(scene: Scene, emitFile: EmitFile): string {
   const { skyColors, groundColor, particles } = SCENE_THEMES[scene];
   return createRule(`[data-scene=${scene}]`, 'scene-', {
     zenith: skyColors[0],
     horizon: skyColors[1],
-    illustration: emitSvg(scene, drawSceneIllustration(scene, THEME_COLORS.dark.background)),
-    landscape: emitSvg(scene, drawSceneIllustration(scene, groundColor)),
-    particles: emitSvg(particles, drawParticleTile(particles)),
-    tree: emitSvg('tree', drawTree(scene)),
-    treeGround: emitSvg('ground', drawTreeGround(scene)),
+    illustration: emitFile(`${scene}.svg`, drawSceneIllustration(scene, THEME_COLORS.dark.background)),
+    landscape: emitFile(`${scene}.svg`, drawSceneIllustration(scene, groundColor)),
+    particles: emitFile(`${particles}.svg`, drawParticleTile(particles)),
+    tree: emitFile('tree.svg', drawTree(scene)),
+    treeGround: emitFile('ground.svg', drawTreeGround(scene)),
     treeGroundColor: TREE_GROUND_COLORS[scene][1],
   });
 }
 
-/** A tile is a mask, so one file serves all card colors. */
-function createPatternRules(emitSvg: EmitSvg): string[] {
-  const patternNames = new Set(SCENES.flatMap((scene) => SCENE_THEMES[scene].patterns));
-  return [...patternNames].map((name) =>
-    createRule(`[data-pattern=${name}]`, '', { pattern: emitSvg(name, drawPatternTile(name, '#000')) }),
-  );
+/**
+ * A tile is a mask, so one file serves all card colors. It is a bitmap, because a browser builds a whole
+ * document on the main thread for each SVG image, and a calendar shows six tiles at once.
+ */
+async function createPatternRule(name: PatternName, emitFile: EmitFile): Promise<string> {
+  const bitmap = await sharp(Buffer.from(drawPatternTile(name, '#000')))
+    .resize(PATTERN_TILE_SIZE * PATTERN_PIXEL_RATIO)
+    .webp({ lossless: true })
+    .toBuffer();
+  const pattern = `${emitFile(`${name}.webp`, bitmap)} center/${PATTERN_TILE_SIZE}px`;
+  return createRule(`[data-pattern=${name}]`, '', { pattern });
 }
 
 /** The design tokens and artwork URLs as CSS custom properties. */
-export function createThemeCss(emitSvg: EmitSvg): string {
+export async function createThemeCss(emitFile: EmitFile): Promise<string> {
+  const patternNames = new Set(SCENES.flatMap((scene) => SCENE_THEMES[scene].patterns));
   return [
     createRule(':root', 'color-', THEME_COLORS.dark),
     createRule(':root', '', MATERIAL_COLORS),
-    createArtworkRule(emitSvg),
-    ...SCENES.map((scene) => createSceneRule(scene, emitSvg)),
-    ...createPatternRules(emitSvg),
+    createArtworkRule(emitFile),
+    ...SCENES.map((scene) => createSceneRule(scene, emitFile)),
+    ...(await Promise.all([...patternNames].map((name) => createPatternRule(name, emitFile)))),
     ...CARD_COLORS.map((color, index) =>
       createRule(`[data-card-color=${color}]`, 'card-', { ...CARD_PALETTES[color], index }),
     ),

@@ -123,7 +123,7 @@ svg {
   z-index: -1;
   border-radius: inherit;
   background: var(--card-accent);
-  mask: var(--pattern) center;
+  mask: var(--pattern);
 }
 
 /*
