@@ -16,6 +16,8 @@ const ANIMATIONS = [
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
+test.beforeEach(({ page }) => page.clock.install());
+
 /** Stops timers and CSS animations, taps `target`, then seeks the animations to each frame time. */
 async function captureFrames(target: Locator, name: string, frameTimesMs: number[]) {
   const page = target.page();

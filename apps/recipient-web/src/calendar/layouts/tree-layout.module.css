@@ -88,12 +88,13 @@
   }
 }
 
-[data-card-color='pine'] > .ornament {
-  filter: drop-shadow(0 0 1.5px #f6d9a0);
+/* Dark colors need an edge against the foliage. */
+:is([data-card-color='pine'], [data-card-color='midnight']) > .ornament {
+  filter: drop-shadow(0 0 1px #f6d9a0cc);
 }
 
 /* Pale ribbons need an edge against the snow. */
-.ornament[data-shape='gift'] {
+.door > .ornament[data-shape='gift']:not([data-card-color='pine'] > *) {
   filter: drop-shadow(0 1px 1px #0006);
 }
 
