@@ -16,6 +16,9 @@ const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres: URL' }).optional(),
   PAGE_DIRECTORY: z.string().default(BUILT_PAGE_DIRECTORY),
   CHROMIUM_PATH: z.string().optional(),
+  PDF_MAX_JOBS: positiveIntegerSchema.default(8),
+  PDF_TIMEOUT_MS: positiveIntegerSchema.default(45_000),
+  PDF_IDLE_TIMEOUT_MS: positiveIntegerSchema.default(60_000),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -34,6 +37,7 @@ export interface Config {
   databaseUrl: string | undefined;
   pageDirectory: string;
   chromiumPath: string | undefined;
+  pdf: { maxJobCount: number; timeoutMs: number; idleTimeoutMs: number };
   operatorContact: { name: string | undefined; email: string | undefined };
   logLevel: string;
   limits: {
@@ -59,6 +63,11 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databaseUrl: variables.DATABASE_URL,
     pageDirectory: path.resolve(variables.PAGE_DIRECTORY),
     chromiumPath: variables.CHROMIUM_PATH,
+    pdf: {
+      maxJobCount: variables.PDF_MAX_JOBS,
+      timeoutMs: variables.PDF_TIMEOUT_MS,
+      idleTimeoutMs: variables.PDF_IDLE_TIMEOUT_MS,
+    },
     operatorContact: { name: variables.OPERATOR_NAME, email: variables.OPERATOR_EMAIL },
     logLevel: variables.LOG_LEVEL,
     limits: {

@@ -1,4 +1,5 @@
 import type { App, AppContext, AppDependencies } from './app-context';
+import { registerAlbumRoutes } from './features/album/album-routes';
 import { registerCalendarRoutes } from './features/calendars/calendar-routes';
 import { registerDoorRoutes } from './features/doors/door-routes';
 import { registerEventRoutes } from './features/events/event-routes';
@@ -26,6 +27,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   registerEventRoutes(app, context);
   registerGateRoutes(app, context);
   registerRecipientRoutes(app, context);
+  registerAlbumRoutes(app, context);
   registerPurchaseRoutes(app, context);
   registerRetentionRoutes(app, context);
   registerOwnerRoutes(app, context);

@@ -2,6 +2,7 @@ import type { RequestErrorCode } from './http-client';
 
 /** Refusals that repeating the same request cannot change. */
 const REFUSAL_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
+  ALBUM_EMPTY: 'The album begins when the first door is opened.',
   ALREADY_KEPT_BY_RECIPIENT: 'This calendar has already been kept with a different code.',
   CALENDAR_ENDED: 'This calendar has ended.',
   COUPON_ALREADY_REDEEMED: 'This coupon is already used.',
@@ -15,6 +16,7 @@ const REFUSAL_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
 
 const FAILURE_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   NETWORK_ERROR: 'We couldn’t connect. Check your connection.',
+  PDF_UNAVAILABLE: 'We couldn’t make your PDF just now.',
   RATE_LIMITED: 'That was a lot at once. Wait a moment.',
   SERVER_BUSY: 'We’re very busy right now. Wait a moment.',
   TIMEOUT: 'That took too long. Check your connection.',

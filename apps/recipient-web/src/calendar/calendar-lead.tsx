@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 import { LinkButton } from '../components/button';
 import { Countdown } from '../components/countdown';
-import { formatUnlockTime } from '../format/dates';
+import { formatLongDate, formatUnlockTime } from '../format/dates';
 import { useCalendar } from '../state/page-context';
 import styles from './calendar-lead.module.css';
 import { findNextLockedDoor, isOpened } from './door-status';
@@ -25,7 +25,8 @@ export function CalendarLead(): VNode | null {
     return (
       <div class={styles.lead}>
         <p class={styles.farewell}>all {calendar.length}, made just for you</p>
-        <LinkButton href="#coupons">See your coupons</LinkButton>
+        <LinkButton href="#album">Open your album</LinkButton>
+        {calendar.purgeAt && <p>Save it before {formatLongDate(calendar.purgeAt)}, when it’s deleted.</p>}
       </div>
     );
   }

@@ -5,7 +5,7 @@ import { createLazyComponent } from '../components/lazy-component';
 import { Sky } from '../components/sky';
 import { getDoorSegment, useRouteSegments } from '../navigation/route';
 import { TabBar } from '../navigation/tab-bar';
-import { findTab, TABS } from '../navigation/tabs';
+import { AlbumScreen, findTab, TABS } from '../navigation/tabs';
 import { readStoredValue, writeStoredValue } from '../state/calendar-storage';
 import { useCalendar } from '../state/page-context';
 import { DoorOpenerContext, useDoorOpener } from './door-opener';
@@ -56,6 +56,14 @@ export function CalendarPage(): VNode {
     requestAnimationFrame(() => document.querySelector('h1')?.focus({ preventScroll: true }));
   }
 
+  if (calendar.viewer === 'album') {
+    return (
+      <>
+        <Sky />
+        <AlbumScreen />
+      </>
+    );
+  }
   if (isSealed) return <EnvelopeScreen onOpened={leaveEnvelope} />;
   return (
     <DoorOpenerContext.Provider value={doorOpener}>

@@ -63,12 +63,19 @@ export function LinkButton({ children, href, variant = 'primary', isExternal }: 
 interface IconButtonProps {
   children: ComponentChildren;
   label: string;
+  isDisabled?: boolean;
   onClick: () => void;
 }
 
-export function IconButton({ children, label, onClick }: IconButtonProps): VNode {
+export function IconButton({ children, label, isDisabled, onClick }: IconButtonProps): VNode {
   return (
-    <button class={styles.iconButton} type="button" aria-label={label} onClick={onClick}>
+    <button
+      class={styles.iconButton}
+      type="button"
+      aria-label={label}
+      aria-disabled={isDisabled}
+      onClick={isDisabled ? undefined : onClick}
+    >
       {children}
     </button>
   );

@@ -1,4 +1,4 @@
-import { CalendarHeart, Ticket, type LucideIcon } from 'lucide-preact';
+import { BookOpen, CalendarHeart, Ticket, type LucideIcon } from 'lucide-preact';
 import type { ComponentType } from 'preact';
 import { CalendarScreen } from '../calendar/calendar-screen';
 import { createLazyComponent } from '../components/lazy-component';
@@ -18,6 +18,10 @@ const CouponsScreen = createLazyComponent(
   async () => (await import('../coupons/coupons-screen')).CouponsScreen,
 );
 
+export const AlbumScreen = createLazyComponent(
+  async () => (await import('../album/album-screen')).AlbumScreen,
+);
+
 const CALENDAR_TAB: Tab = {
   segment: 'calendar',
   label: 'Calendar',
@@ -35,6 +39,7 @@ export const TABS: Tab[] = [
     Screen: CouponsScreen,
     preload: CouponsScreen.preload,
   },
+  { segment: 'album', label: 'Album', Icon: BookOpen, Screen: AlbumScreen, preload: AlbumScreen.preload },
 ];
 
 export function findTab(segments: string[]): Tab {

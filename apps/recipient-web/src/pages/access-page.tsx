@@ -20,6 +20,10 @@ const NOTICES = {
     title: 'We can’t open your calendar right now',
     explanation: 'Everything in it is safe. Please try again in a moment.',
   },
+  'download-expired': {
+    title: 'This download has expired',
+    explanation: 'Go back to the album and save it again.',
+  },
   'link-expired': {
     title: 'This preview has expired',
     explanation: 'Close it and open it again from the app.',

@@ -71,7 +71,8 @@ export type RecipientResponse = z.infer<typeof recipientResponseSchema>;
 
 /** The JSON that the server inlines in the page. */
 export type PageState =
-  RecipientResponse | { access: 'not-found' | 'ended' | 'link-expired' | 'unavailable' | 'keep-entry' };
+  | RecipientResponse
+  | { access: 'not-found' | 'ended' | 'link-expired' | 'download-expired' | 'unavailable' | 'keep-entry' };
 
 export const gateRequestSchema = z.object({ answer: createRequiredTextSchema(TEXT_LIMITS.secretAnswer) });
 export const reactionRequestSchema = z.object({ emoji: z.enum(REACTION_EMOJIS) });

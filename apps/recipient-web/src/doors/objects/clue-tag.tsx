@@ -7,6 +7,18 @@ import { Photo } from './photo';
 
 const TWINE_PATH = 'M50 112C30 70 90 60 70 20M50 112C65 80 20 50 32 14';
 
+export function Twine({ class: twineClass, holeColor }: { class?: string; holeColor: string }): VNode {
+  return (
+    <svg class={twineClass} viewBox="0 0 100 130" aria-hidden="true">
+      <circle cx="50" cy="112" r="11" fill={holeColor} stroke="#F7ECD6" stroke-width="8" />
+      <g fill="none" stroke-width="4">
+        <path d={TWINE_PATH} stroke="#F7ECD6" stroke-linecap="round" />
+        <path d={TWINE_PATH} stroke="#A62639" stroke-dasharray="5 5" />
+      </g>
+    </svg>
+  );
+}
+
 export function ClueTag({ text, media }: { text: string; media?: Media }): VNode {
   return (
     <div class={styles.swing}>
@@ -20,13 +32,7 @@ export function ClueTag({ text, media }: { text: string; media?: Media }): VNode
           </div>
         )}
       </div>
-      <svg class={styles.twine} viewBox="0 0 100 130" aria-hidden="true">
-        <circle cx="50" cy="112" r="11" fill="#16335A" stroke="#F7ECD6" stroke-width="8" />
-        <g fill="none" stroke-width="4">
-          <path d={TWINE_PATH} stroke="#F7ECD6" stroke-linecap="round" />
-          <path d={TWINE_PATH} stroke="#A62639" stroke-dasharray="5 5" />
-        </g>
-      </svg>
+      <Twine class={styles.twine} holeColor="#16335A" />
     </div>
   );
 }

@@ -6,12 +6,15 @@ const MAX_SCRIPT_LENGTH = 220;
 /** A letter that Caveat has no glyph for. */
 const UNSUPPORTED_LETTER_PATTERN = /(?![\p{Script=Latin}\p{Script=Cyrillic}])\p{Letter}/u;
 
+export function isHandwritable(text: string): boolean {
+  return text.length <= MAX_SCRIPT_LENGTH && !UNSUPPORTED_LETTER_PATTERN.test(text);
+}
+
 /** The creator's own words: handwritten when short, and set in a book face when long. */
 export function Note({ text }: { text: string }): VNode | null {
   if (!text) return null;
-  const isScript = text.length <= MAX_SCRIPT_LENGTH && !UNSUPPORTED_LETTER_PATTERN.test(text);
   return (
-    <p class={styles.note} data-typeface={isScript ? 'script' : 'book'} dir="auto">
+    <p class={styles.note} data-typeface={isHandwritable(text) ? 'script' : 'book'} dir="auto">
       {text}
     </p>
   );

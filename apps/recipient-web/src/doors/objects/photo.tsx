@@ -7,6 +7,8 @@ import { openOverlay, useRouteSegments } from '../../navigation/route';
 import { Lightbox } from './lightbox';
 import styles from './photo.module.css';
 
+export const MAX_STRIP_ASPECT_RATIO = 0.5;
+
 interface PhotoProps {
   media: Media;
   alt: string;

@@ -1,10 +1,8 @@
 import type { Media } from '@advent/domain/schemas/media';
 import type { VNode } from 'preact';
 import { Note, NoteCard } from './note';
-import { getAspectRatio, Photo } from './photo';
+import { getAspectRatio, MAX_STRIP_ASPECT_RATIO, Photo } from './photo';
 import styles from './polaroid.module.css';
-
-const MAX_STRIP_ASPECT_RATIO = 0.5;
 
 interface PolaroidProps {
   media: Media;

@@ -9,7 +9,7 @@ import styles from './voice-player.module.css';
 
 const BAR_COUNT = 34;
 /** A decorative waveform, from 0.2 to 1. */
-const BAR_HEIGHTS = Array.from(
+export const WAVEFORM_BAR_HEIGHTS = Array.from(
   { length: BAR_COUNT },
   (_, index) => 0.2 + 0.8 * Math.abs(Math.sin(index * 1.9) * Math.cos(index * 0.37)),
 );
@@ -67,7 +67,7 @@ export function VoicePlayer({ media, title }: VoicePlayerProps): VNode {
           {!isActive && <Play fill="currentColor" />}
         </button>
         <div class={styles.waveform}>
-          {BAR_HEIGHTS.map((height, index) => (
+          {WAVEFORM_BAR_HEIGHTS.map((height, index) => (
             <span
               key={index}
               style={{ height: `${height * 100}%` }}

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { PrintState } from '@advent/domain/album';
 import type { PageState } from '@advent/domain/schemas/recipient';
 
 const STATE_PLACEHOLDER = '<!--page-state-->';
@@ -18,7 +19,7 @@ export function createTemplateReader(pageDirectory: string): () => Promise<strin
   };
 }
 
-export function renderPage(template: string, state: PageState, origin: string): string {
+export function renderPage(template: string, state: PageState | PrintState, origin: string): string {
   // Without `<`, no text can close the script element.
   const stateJson = JSON.stringify(state).replaceAll('<', '\\u003c');
   // The state is inserted last and through a function, so that `%ORIGIN%` and `$&` in it stay text.
