@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: 'rgba(6, 14, 24, 0.55)' },
   sheet: {
     flexGrow: 0,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },

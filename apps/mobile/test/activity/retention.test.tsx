@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { renderApp } from '../support/render-app';
-import { pressButton, pressMenuItem } from '../support/screen-actions';
+import { chooseMenuItem, pressButton } from '../support/screen-actions';
 import { createRunningCalendar } from './activity-setup';
 
 const KEEP_SWITCH_LABEL = 'Let Sam keep it';
@@ -20,7 +20,7 @@ test('acceptance 12: the link still works after the creator deletes a calendar t
   await pressButton('Done');
   await recipient.keepCopy();
 
-  await pressMenuItem('Delete calendar');
+  await chooseMenuItem('Delete calendar');
   await pressButton('Delete my copy');
 
   await waitForEmptyHome();
@@ -63,7 +63,7 @@ test('deletes an unkept calendar for both sides after a confirmation', async () 
   const { recipient, openActivity } = await createRunningCalendar();
   await openActivity();
 
-  await pressMenuItem('Delete calendar');
+  await chooseMenuItem('Delete calendar');
   await screen.findByText(/Sam’s link stops working/);
   await pressButton('Delete for both of us');
 
@@ -76,7 +76,7 @@ test('leaves the recipient until the date that the confirmation names', async ()
   await purchaseKeep({ isRecipientAllowed: true });
   await openActivity();
 
-  await pressMenuItem('Delete calendar');
+  await chooseMenuItem('Delete calendar');
   await screen.findByText(/until Saturday 23 January to keep it/);
   await pressButton('Delete only mine');
 
@@ -92,7 +92,7 @@ test('retains the calendar and says so when the deletion fails', async () => {
   device.network.fail(/^DELETE/);
   await openActivity();
 
-  await pressMenuItem('Delete calendar');
+  await chooseMenuItem('Delete calendar');
   await pressButton('Delete for both of us');
 
   await screen.findByText('We couldn’t delete the calendar');
@@ -103,7 +103,7 @@ test('replaces the link and shows the new one', async () => {
   const { runtime, calendarId, recipient, openActivity } = await createRunningCalendar();
   await openActivity();
 
-  await pressMenuItem('Replace the link');
+  await chooseMenuItem('Replace the link');
   await pressButton('Replace the link');
 
   await screen.findByTestId('share-link');

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDoorDraft } from '../../src/store/door-draft';
 import { beginGesture, renderProfiledApp, setViewSize } from '../support/canvas-actions';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/screen-actions';
+import { pressButton, pressControl } from '../support/screen-actions';
 import { createDraft } from '../support/test-calendars';
 import { createTestDevice } from '../support/test-device';
 import { getFirstDraft, matchColor, waitForDoorImage } from '../support/test-pixels';
@@ -78,7 +78,7 @@ test('each stroke keeps the color that it was drawn with', async () => {
   const { saveDoor } = await renderForm();
   await drawLine(50);
 
-  await pressButton('Red ink', 'radio');
+  await pressControl('radio', 'Red ink');
   await drawLine(100);
 
   const { getPixel } = await saveDoor();
@@ -89,7 +89,7 @@ test('the bold pen draws a thicker line', async () => {
   const { saveDoor } = await renderForm();
   await drawLine(50);
 
-  await pressButton('Bold pen', 'radio');
+  await pressControl('radio', 'Bold pen');
   await drawLine(100);
 
   const image = await saveDoor();

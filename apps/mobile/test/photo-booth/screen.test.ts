@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../support/screen-actions';
+import { pressButton, pressControl } from '../support/screen-actions';
 import { getFirstDraft, matchColor } from '../support/test-pixels';
 import { renderBooth, waitUntilBoothCloses } from './render-booth';
 
 async function chooseFilmFrame() {
-  await pressButton('Frame', 'radio');
-  await pressButton('Film frame', 'radio');
+  await pressControl('radio', 'Frame');
+  await pressControl('radio', 'Film frame');
 }
 
 test("exports the door's photo and a camera photo as a strip", async () => {
@@ -75,7 +75,7 @@ test('a denied camera leads to Settings', async () => {
 
 test('undo restores a removed photo', async () => {
   await renderBooth();
-  await pressButton('Photo 1', 'radio');
+  await pressControl('radio', 'Photo 1');
   await pressButton('Remove photo');
   await screen.findByText('Step into the booth');
 
@@ -86,7 +86,7 @@ test('undo restores a removed photo', async () => {
 
 test('undo removes a typed caption in one step', async () => {
   await renderBooth();
-  await pressButton('Caption', 'radio');
+  await pressControl('radio', 'Caption');
   fireEvent.changeText(screen.getByPlaceholderText('us, mostly'), 'u');
   fireEvent.changeText(screen.getByPlaceholderText('us, mostly'), 'us ❤️');
 
@@ -97,7 +97,7 @@ test('undo removes a typed caption in one step', async () => {
 
 test("the date stamp starts at today's date", async () => {
   await renderBooth();
-  await pressButton('Caption', 'radio');
+  await pressControl('radio', 'Caption');
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Date stamp' }));
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { beginGesture } from '../support/canvas-actions';
-import { pressButton } from '../support/screen-actions';
+import { pressButton, pressControl } from '../support/screen-actions';
 import { matchColor } from '../support/test-pixels';
 import { renderBooth } from './render-booth';
 
@@ -12,7 +12,7 @@ const PHOTO = matchColor(255, 0, 0);
 /** The heart starts 200 units wide at (120, 111) on the card, which is (180, 125) on the stage. */
 async function renderBoothWithHeart() {
   const booth = await renderBooth();
-  await pressButton('Stickers', 'radio');
+  await pressControl('radio', 'Stickers');
   await pressButton('Add sticker: Heart');
   return booth;
 }

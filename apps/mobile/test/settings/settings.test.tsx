@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/screen-actions';
+import { pressButton, pressControl } from '../support/screen-actions';
 import { createSentCalendar } from '../support/test-calendars';
 import { createTestDevice } from '../support/test-device';
 
@@ -20,7 +20,7 @@ test('applies the chosen theme', async () => {
   const { services, openSettings } = await createInstall();
   await openSettings();
 
-  await pressButton('Dark', 'radio');
+  await pressControl('radio', 'Dark');
 
   expect(services.setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Runtime } from '../../src/runtime';
 import { renderApp } from './render-app';
 import { createDraft } from './test-calendars';
@@ -9,8 +9,12 @@ export async function pressControl(role: 'button' | 'radio' | 'menuitem', name: 
   await act(async () => fireEvent.press(control));
 }
 
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
 export async function chooseMenuItem(name: string) {
-  await pressControl('button', 'More options');
+  await pressButton('More options');
   await pressControl('menuitem', name);
 }
 
@@ -32,15 +36,4 @@ export async function renderDraftEditor(
   const calendarId = createDraft(runtime, draft);
   await renderApp(device, runtime, `/calendars/${calendarId}`);
   return { device, runtime, calendarId };
-}
-
-/** Waits until the control is enabled, then presses it. */
-export async function pressButton(name: string | RegExp, role = 'button') {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
-export async function pressMenuItem(name: string) {
-  await pressButton('More options');
-  await pressButton(name, 'menuitem');
 }

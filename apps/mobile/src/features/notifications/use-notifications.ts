@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useRuntime } from '../../runtime-context';
@@ -9,14 +9,24 @@ import { useNotificationPermission } from './use-notification-permission';
 
 const POLL_INTERVAL_MS = 20_000;
 
-/** The query also runs on resume and reconnect, and its interval pauses in the background. */
+/** The query also runs on reconnect, and its interval pauses in the background. */
 function useEventPolling(hasSentCalendar: boolean): void {
   const runtime = useRuntime();
   useQuery({
     queryKey: ['events', hasSentCalendar],
     queryFn: () => pollEvents(runtime).then(() => null),
     refetchInterval: hasSentCalendar && POLL_INTERVAL_MS,
+    refetchOnWindowFocus: false,
   });
+  // A refetch would join a poll from before the suspension, and miss the events since then.
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        // The next interval repeats a failed poll.
+        if (isFocused) pollEvents(runtime).catch(() => undefined);
+      }),
+    [runtime],
+  );
 }
 
 function useReminders(isEnabled: boolean): void {
