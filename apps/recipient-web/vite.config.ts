@@ -13,8 +13,14 @@ export default defineConfig({
     modulePreload: { polyfill: false },
     rolldownOptions: {
       output: {
-        // Without this group, modules shared with lazy chunks become extra requests before the first render.
-        codeSplitting: { groups: [{ name: 'initial', tags: ['$initial'] }] },
+        codeSplitting: {
+          groups: [
+            // Without this group, modules shared with lazy chunks are extra requests before the first render.
+            { name: 'initial', tags: ['$initial'], priority: 1 },
+            // The gate needs all of these small modules, so one request serves it better than several.
+            { name: 'forms', test: /components\/(moon|request-status|text-)|keep-code(-form)?\.ts/ },
+          ],
+        },
       },
     },
   },

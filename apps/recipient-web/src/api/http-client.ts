@@ -5,7 +5,7 @@ const EXTENDED_TIMEOUT_MS = 60_000;
 
 export type RequestErrorCode = ErrorCode | 'NETWORK_ERROR' | 'TIMEOUT';
 
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(readonly code: RequestErrorCode) {
     super(`request failed with code ${code}`);
   }

@@ -1,4 +1,3 @@
-import { getCyclicItem } from '@advent/design/cyclic-item';
 import type { CardColor } from '@advent/domain/options';
 import type { DoorContentOf } from '@advent/domain/schemas/door';
 import type { OpenedDoor } from '@advent/domain/schemas/recipient';
@@ -7,12 +6,11 @@ import { RequestStatus } from '../components/request-status';
 import { Spinner } from '../components/spinner';
 import { getMapUrl } from '../doors/objects/invitation';
 import { UsedStamp } from '../doors/objects/ticket';
+import { useDoorColor } from '../doors/use-door-color';
 import { formatDateAndTime, formatDayAndMonth } from '../format/dates';
 import { getDoorSegment, openOverlay } from '../navigation/route';
 import styles from './ticket-rows.module.css';
 import { useRedemption } from './use-redemption';
-
-const COUPON_COLORS: CardColor[] = ['cranberry', 'blush', 'gold'];
 
 interface TicketRowProps {
   doorIndex: number;
@@ -40,7 +38,8 @@ function TicketRow({ doorIndex, color, title, detail, children }: TicketRowProps
 export function CouponRow({ door, coupon }: { door: OpenedDoor; coupon: DoorContentOf<'coupon'> }): VNode {
   const { request, redeem } = useRedemption(door);
   const { redeemedAt } = door;
-  const color = redeemedAt ? 'cream' : (coupon.doorStyle?.color ?? getCyclicItem(COUPON_COLORS, door.index));
+  const doorColor = useDoorColor(door);
+  const color = redeemedAt ? 'cream' : doorColor;
   const terms = redeemedAt ? `Used on ${formatDayAndMonth(redeemedAt)}` : coupon.text;
   const detail = terms ? `Door ${door.index} · ${terms}` : `Door ${door.index}`;
   return (

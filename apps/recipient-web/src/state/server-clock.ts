@@ -7,7 +7,7 @@ export function synchronizeServerClock(serverNow: string): void {
   serverTimeOriginMs = Date.parse(serverNow) - performance.now();
 }
 
-export function getServerTimeMs(): number {
+function getServerTimeMs(): number {
   return serverTimeOriginMs + performance.now();
 }
 

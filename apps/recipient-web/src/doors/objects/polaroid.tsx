@@ -9,7 +9,7 @@ interface PolaroidProps {
   caption: string;
 }
 
-export function Tape(): VNode {
+function Tape(): VNode {
   return <span class={styles.tape} />;
 }
 

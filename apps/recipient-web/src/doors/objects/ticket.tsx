@@ -1,3 +1,4 @@
+import type { CardColor } from '@advent/domain/options';
 import type { DoorContentOf } from '@advent/domain/schemas/door';
 import type { VNode } from 'preact';
 import { formatDayAndMonth } from '../../format/dates';
@@ -6,6 +7,7 @@ import styles from './ticket.module.css';
 
 interface TicketProps {
   coupon: DoorContentOf<'coupon'>;
+  color: CardColor;
   doorIndex: number;
   redeemedAt: string | null;
 }
@@ -14,14 +16,10 @@ export function UsedStamp(): VNode {
   return <span class={`eyebrow ${styles.stamp}`}>Used</span>;
 }
 
-export function Ticket({ coupon, doorIndex, redeemedAt }: TicketProps): VNode {
+export function Ticket({ coupon, color, doorIndex, redeemedAt }: TicketProps): VNode {
   return (
     <div class={styles.shadow}>
-      <div
-        class={`patterned ${styles.ticket}`}
-        data-card-color={coupon.doorStyle?.color ?? 'cranberry'}
-        data-pattern="stars"
-      >
+      <div class={`patterned ${styles.ticket}`} data-card-color={color} data-pattern="stars">
         <div class={styles.face}>
           <p class={`eyebrow ${styles.eyebrow}`}>Good for one</p>
           <Headline text={coupon.title} />

@@ -1,4 +1,4 @@
-import { getDoorColor, getDoorPattern } from '@advent/design/door-appearance';
+import { getDoorPattern } from '@advent/design/door-appearance';
 import type { RecipientDoor } from '@advent/domain/schemas/recipient';
 import { LockKeyhole, LockKeyholeOpen } from 'lucide-preact';
 import type { VNode } from 'preact';
@@ -12,14 +12,16 @@ import { Message } from '../../components/message';
 import { RequestStatus } from '../../components/request-status';
 import { formatUnlockTime } from '../../format/dates';
 import { useCalendar } from '../../state/page-context';
+import { useDoorColor } from '../use-door-color';
 import styles from './closed-door-view.module.css';
 
 function LargeDoor({ door, isLocked }: { door: RecipientDoor; isLocked: boolean }): VNode {
-  const { cardColor, scene } = useCalendar();
+  const { scene } = useCalendar();
+  const color = useDoorColor(door);
   return (
     <div
       class={`patterned display ${styles.door}`}
-      data-card-color={getDoorColor(cardColor, door.index, door.doorStyle)}
+      data-card-color={color}
       data-pattern={getDoorPattern(scene, door.index)}
       data-locked={isLocked}
       aria-hidden="true"

@@ -7,6 +7,7 @@ import { RequestStatus } from '../../components/request-status';
 import { useRedemption } from '../../coupons/use-redemption';
 import { formatLongDate } from '../../format/dates';
 import { Ticket } from '../objects/ticket';
+import { useDoorColor } from '../use-door-color';
 import styles from './views.module.css';
 
 interface CouponViewProps {
@@ -16,6 +17,7 @@ interface CouponViewProps {
 
 export function CouponView({ door, coupon }: CouponViewProps): VNode {
   const { request, redeem } = useRedemption(door);
+  const color = useDoorColor(door);
   const { redeemedAt } = door;
   const [isFirstUse, setIsFirstUse] = useState(false);
 
@@ -32,7 +34,7 @@ export function CouponView({ door, coupon }: CouponViewProps): VNode {
 
   return (
     <>
-      <Ticket coupon={coupon} doorIndex={door.index} redeemedAt={redeemedAt} />
+      <Ticket coupon={coupon} color={color} doorIndex={door.index} redeemedAt={redeemedAt} />
       <div class={styles.stack}>
         {!redeemedAt && <RequestStatus request={request} />}
         <Button

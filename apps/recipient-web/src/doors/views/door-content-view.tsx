@@ -45,6 +45,6 @@ export function DoorContentView({ door }: { door: OpenedDoor }): VNode | undefin
     case 'question':
       return <QuestionView door={door} question={content.text} />;
     case 'song':
-      return <SongView song={content} />;
+      return <SongView door={door} song={content} />;
   }
 }
