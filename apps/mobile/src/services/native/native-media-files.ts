@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaFiles } from '../media';
 
 const mediaDirectory = new Directory(Paths.document, 'media');
+const mediaDirectoryUri = mediaDirectory.uri;
 
 function getFile(fileName: string): File {
   return new File(mediaDirectory, fileName);
@@ -18,7 +19,8 @@ function callAsync<T>(call: () => T): Promise<T> {
 }
 
 export const nativeMediaFiles: MediaFiles = {
-  getUri: (fileName) => getFile(fileName).uri,
+  // Selectors call this on every store update, so it creates no native object.
+  getUri: (fileName) => Paths.join(mediaDirectoryUri, fileName),
   async copyFile(sourceUri, fileName) {
     await new File(sourceUri).copy(new File(ensureDirectory(), fileName), { overwrite: true });
   },
