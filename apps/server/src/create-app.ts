@@ -34,6 +34,6 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   registerReportRoutes(app, context);
   registerLegalRoutes(app, context);
   await registerMediaRoutes(app, context);
-  await registerPageRoutes(app, context);
+  registerPageRoutes(app, context);
   return app;
 }

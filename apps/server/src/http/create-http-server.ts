@@ -6,12 +6,15 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App, AppDependencies } from '../app-context';
 import { MINUTE_MS } from '../clock';
+import { registerBodyParser } from './body-parser';
 import { handleError, handleUnknownRoute } from './error-handler';
 import { createLoggerOptions, registerRequestLog } from './logging';
 import { registerRateLimits } from './rate-limits';
 import { registerSecurityHeaders } from './security-headers';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+// A page fits. Larger responses use the thread pool, where they can wait behind image encoding.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 const MAX_SIGNED_TOKEN_LENGTH = 512;
 // Long enough for a 10 MB upload at 150 kbit/s.
 const REQUEST_RECEIVE_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -37,11 +40,16 @@ export async function createHttpServer(dependencies: AppDependencies): Promise<A
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
 
+  registerBodyParser(app);
   registerRequestLog(app);
   registerSecurityHeaders(app);
   await registerRateLimits(app, config.limits);
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await app.register(staticFiles, { serve: false });
   await app.register(swagger, {
     openapi: {

@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
 
 type Schema = Kysely<unknown>['schema'];
 
@@ -82,6 +82,12 @@ async function createDoorTable(schema: Schema): Promise<void> {
     .addColumn('redeemedAt', 'bigint')
     .addColumn('redemptionRequestId', 'text')
     .addPrimaryKeyConstraint('doorsPrimaryKey', ['calendarId', 'doorIndex'])
+    .execute();
+  await schema
+    .createIndex('doorsOpenedOrStyled')
+    .on('doors')
+    .columns(['calendarId'])
+    .where(sql<boolean>`"openedAt" is not null or "doorStyle" is not null`)
     .execute();
 }
 

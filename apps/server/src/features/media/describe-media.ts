@@ -1,11 +1,13 @@
 import type { Media } from '@advent/domain/schemas/media';
 import type { MediaRow } from '../../database/tables';
 
+export type DescribedMediaRow = Omit<MediaRow, 'calendarId' | 'unreferencedSince'>;
+
 export function getCreatorMediaBasePath(calendarId: string): string {
   return `/api/calendars/${calendarId}/media`;
 }
 
-export function describeMedia(media: MediaRow, basePath: string): Media {
+export function describeMedia(media: DescribedMediaRow, basePath: string): Media {
   return {
     id: media.id,
     kind: media.kind,

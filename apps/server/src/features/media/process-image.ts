@@ -15,8 +15,8 @@ type ImageKind = 'image' | 'drawing';
 
 const MAX_INPUT_PIXEL_COUNT = 25_000_000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
-const JPEG_QUALITY = 86;
-const WEBP_OPTIONS = { quality: 78, effort: 2 };
+export const JPEG_QUALITY = 86;
+export const WEBP_OPTIONS = { quality: 78, effort: 2 };
 
 // Each upload is read once, so libvips's cache would only hold memory and deleted files.
 sharp.cache(false);

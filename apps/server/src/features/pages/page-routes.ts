@@ -1,11 +1,10 @@
-import path from 'node:path';
-import staticFiles from '@fastify/static';
 import type { App, AppContext } from '../../app-context';
 import { sharedParamsSchema } from '../../http/params';
 import { loadRecipientResponse } from '../recipient/recipient-calendar';
+import { registerAssetRoute } from './asset-routes';
 import { createPageSender } from './page-sender';
 
-export async function registerPageRoutes(app: App, context: AppContext): Promise<void> {
+export function registerPageRoutes(app: App, context: AppContext): void {
   const { config } = context;
   const { sendPage, sendErrorPage } = createPageSender(config, { access: 'link-expired' });
 
@@ -22,14 +21,5 @@ export async function registerPageRoutes(app: App, context: AppContext): Promise
     sendPage(reply, { access: 'keep-entry' }),
   );
 
-  await app.register(staticFiles, {
-    root: path.join(config.pageDirectory, 'assets'),
-    prefix: '/assets/',
-    decorateReply: false,
-    index: false,
-    preCompressed: true,
-    immutable: true,
-    maxAge: '1y',
-    suppressWarning: true,
-  });
+  registerAssetRoute(app, context);
 }

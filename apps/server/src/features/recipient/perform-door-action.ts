@@ -3,7 +3,7 @@ import type { AppContext } from '../../app-context';
 import type { DoorRow } from '../../database/tables';
 import { getDoor, updateDoor } from '../doors/door-queries';
 import type { CreatorNotification } from '../events/notification-sender';
-import { listMedia } from '../media/media-queries';
+import { findMedia } from '../media/media-queries';
 import type { DoorAction } from './door-actions';
 import {
   getRecipientAccess,
@@ -68,6 +68,6 @@ export async function performDoorAction(
   const access = await getRecipientAccess(context, request);
   const applyAction = access.viewer === 'recipient' ? commitAction : simulateAction;
   const door = await applyAction(context, access, request.params.doorIndex, action);
-  const calendarMedia = door.mediaId === null ? [] : await listMedia(context.database, door.calendarId);
-  return describeOpenedDoor(access, door, calendarMedia);
+  const media = door.mediaId ? await findMedia(context.database, door.calendarId, door.mediaId) : undefined;
+  return describeOpenedDoor(access, door, media);
 }

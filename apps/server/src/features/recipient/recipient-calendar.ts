@@ -8,26 +8,32 @@ import type {
 } from '@advent/domain/schemas/recipient';
 import type { AppContext } from '../../app-context';
 import { formatInstant, formatOptionalInstant } from '../../clock';
-import type { CalendarRow, Database, DoorRow, MediaRow } from '../../database/tables';
+import type { CalendarRow, Database } from '../../database/tables';
 import { parseDoorContent } from '../doors/door-content';
-import { listDoors } from '../doors/door-queries';
 import { getActivePauseEnd } from '../gate/gate-pause';
-import { describeMedia } from '../media/describe-media';
-import { listMedia } from '../media/media-queries';
+import { describeMedia, type DescribedMediaRow } from '../media/describe-media';
+import { findMedia } from '../media/media-queries';
 import { isDoorVisible } from './door-visibility';
 import { isGateClosed, resolveLink, type RecipientAccess, type SharedRequest } from './recipient-access';
-import { listOpenedOrStyledDoors } from './recipient-queries';
+import {
+  listDoorsWithMedia,
+  listOpenedOrStyledDoors,
+  type DoorWithMedia,
+  type SharedDoor,
+} from './recipient-queries';
 
-function selectMedia(access: RecipientAccess, calendarMedia: MediaRow[], mediaId: string | null): Media[] {
-  return calendarMedia
-    .filter((media) => media.id === mediaId)
-    .map((media) => describeMedia(media, `/api/shared/${access.token}/media`));
+function describeSharedMedia(access: RecipientAccess, media: DescribedMediaRow): Media {
+  return describeMedia(media, `/api/shared/${access.token}/media`);
+}
+
+function hasMedia(door: DoorWithMedia): door is DoorWithMedia & DescribedMediaRow {
+  return door.id !== null;
 }
 
 export function describeOpenedDoor(
   access: RecipientAccess,
-  door: DoorRow,
-  calendarMedia: MediaRow[],
+  door: SharedDoor,
+  media: DescribedMediaRow | undefined,
 ): OpenedDoor {
   const content = parseDoorContent(door);
   return {
@@ -36,7 +42,7 @@ export function describeOpenedDoor(
     doorStyle: content?.doorStyle,
     openedAt: formatOptionalInstant(door.openedAt),
     content,
-    media: selectMedia(access, calendarMedia, door.mediaId),
+    media: media ? [describeSharedMedia(access, media)] : [],
     eventAt: formatOptionalInstant(door.eventAt),
     reaction: door.reaction,
     reply: door.reply,
@@ -46,16 +52,14 @@ export function describeOpenedDoor(
 }
 
 /** A door without a row in `doors` is closed and has the default style. */
-function describeDoors(
-  access: RecipientAccess,
-  doors: DoorRow[],
-  calendarMedia: MediaRow[],
-): RecipientDoor[] {
+function describeDoors(access: RecipientAccess, doors: DoorWithMedia[]): RecipientDoor[] {
   const unlockInstants = JSON.parse(access.calendar.unlockInstants) as string[];
   return unlockInstants.map((unlockAt, offset) => {
     const index = offset + 1;
     const door = doors.find(({ doorIndex }) => doorIndex === index);
-    if (door && isDoorVisible(access, door)) return describeOpenedDoor(access, door, calendarMedia);
+    if (door && isDoorVisible(access, door)) {
+      return describeOpenedDoor(access, door, hasMedia(door) ? door : undefined);
+    }
     if (!door?.doorStyle) return { index, unlockAt };
     return { index, unlockAt, doorStyle: JSON.parse(door.doorStyle) as DoorStyle };
   });
@@ -71,12 +75,11 @@ export async function loadRecipientCalendar(
   access: RecipientAccess,
 ): Promise<RecipientCalendar> {
   const { calendar } = access;
-  const listViewerDoors = access.viewer === 'recipient' ? listOpenedOrStyledDoors : listDoors;
+  const listViewerDoors = access.viewer === 'recipient' ? listOpenedOrStyledDoors : listDoorsWithMedia;
   const doors = await listViewerDoors(database, calendar.id);
-  const hasVisibleMedia =
-    calendar.coverMediaId !== null ||
-    doors.some((door) => door.mediaId !== null && isDoorVisible(access, door));
-  const calendarMedia = hasVisibleMedia ? await listMedia(database, calendar.id) : [];
+  const cover = calendar.coverMediaId
+    ? await findMedia(database, calendar.id, calendar.coverMediaId)
+    : undefined;
   return {
     access: 'granted',
     viewer: access.viewer,
@@ -89,10 +92,10 @@ export async function loadRecipientCalendar(
     scene: calendar.scene,
     timeZone: calendar.timeZone,
     layoutSeed: calendar.layoutSeed,
-    cover: selectMedia(access, calendarMedia, calendar.coverMediaId)[0] ?? null,
+    cover: cover ? describeSharedMedia(access, cover) : null,
     purgeAt: formatOptionalInstant(calendar.purgeAt),
     keepStatus: access.viewer === 'recipient' ? getKeepStatus(calendar) : 'unavailable',
-    doors: describeDoors(access, doors, calendarMedia),
+    doors: describeDoors(access, doors),
   };
 }
 
