@@ -62,6 +62,21 @@ test('Photo Booth with a strip', async ({ app, page }) => {
   await app.saveScreenshots('booth-stored');
 });
 
+test('Photo Booth edits after a restart', async ({ app, page }) => {
+  await openBooth(app, await createPhotoUri(0));
+  await chooseOption(page, 'Stickers');
+  await getButton(page, 'Add sticker: Heart').click();
+  await getButton(page, 'Adjust sticker: Heart').waitFor();
+
+  await app.open(new URL(page.url()).pathname.replace('/photo-booth', ''));
+  await getButton(page, 'Continue in Photo Booth').waitFor();
+  await app.saveScreenshots('booth-pending');
+
+  await getButton(page, 'Continue in Photo Booth').click();
+  await getButton(page, 'Use this photo').waitFor();
+  await app.saveScreenshots('booth-resumed');
+});
+
 test('Photo Booth with a single frame', async ({ app, page }) => {
   await openBooth(app, await createPhotoUri(2, 900, 1200));
   await chooseOption(page, 'Stickers');

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/api-error';
 import { type DoorDraft, getMediaIds } from './door-draft';
 import type { LocalCalendar, LocalDoor, LocalMedia } from './local-calendar';
+import { getSourcePhotoIds } from './source-photos';
 
 /** Copies the doors and cover of `source` into `target`. The media gets new ids and shares its files. */
 export function copyCalendarContent(
@@ -24,6 +25,12 @@ export function copyCalendarContent(
 
   function copyDoor({ draft, prompt }: LocalDoor): LocalDoor {
     return { id: createId(), draft: copyDraft(draft), prompt, retainedDraft: null, isDirty: draft !== null };
+  }
+
+  // Source photos never reach the server from the copy, so they keep the ids that the compositions use.
+  for (const mediaId of source.doors.flatMap(({ draft }) => getSourcePhotoIds(source, draft))) {
+    const sourcePhoto = source.media[mediaId];
+    if (sourcePhoto) media[mediaId] = { ...sourcePhoto, isUploaded: false };
   }
 
   const doors = source.doors.map(copyDoor);

@@ -6,12 +6,15 @@ import {
   type DoorType,
 } from '@advent/domain/schemas/door';
 import { z } from 'zod';
+import { type Composition, compositionSchema } from './composition';
 import { memoizeByIdentity } from './memoize-by-identity';
 
 // A draft has the fields of its door type without their rules, so a half-written door can be stored.
 const baseSchema = z.object({ doorStyle: doorStyleSchema.optional() });
 const text = z.string().default('');
 const mediaIds = z.array(z.string()).default([]);
+/** Photo Booth edits that are not exported yet. Stored on this phone only. */
+const pendingComposition = compositionSchema.optional();
 
 const strokeSchema = z.object({
   color: z.string(),
@@ -21,7 +24,7 @@ const strokeSchema = z.object({
 export type Stroke = z.infer<typeof strokeSchema>;
 
 export const doorDraftSchema = z.discriminatedUnion('type', [
-  baseSchema.extend({ type: z.literal('photo'), text, mediaIds }),
+  baseSchema.extend({ type: z.literal('photo'), text, mediaIds, pendingComposition }),
   baseSchema.extend({
     type: z.literal('handwriting'),
     text,
@@ -35,6 +38,7 @@ export const doorDraftSchema = z.discriminatedUnion('type', [
     coverColor: z.enum(CARD_COLORS).default('gold'),
     text,
     mediaIds,
+    pendingComposition,
   }),
   baseSchema.extend({ type: z.literal('coupon'), title: text, text }),
   baseSchema.extend({
@@ -48,7 +52,7 @@ export const doorDraftSchema = z.discriminatedUnion('type', [
     eventTimeZone: text,
     text,
   }),
-  baseSchema.extend({ type: z.literal('clue'), text, mediaIds }),
+  baseSchema.extend({ type: z.literal('clue'), text, mediaIds, pendingComposition }),
   baseSchema.extend({ type: z.literal('question'), text }),
   baseSchema.extend({ type: z.literal('song'), title: text, artist: text, songUrl: text, text }),
 ]);
@@ -78,6 +82,10 @@ export function getMediaIds(door: DoorDraft | DoorContent | null): string[] {
   return door && 'mediaIds' in door ? door.mediaIds : [];
 }
 
+export function getPendingComposition(draft: DoorDraft | null): Composition | undefined {
+  return draft && 'pendingComposition' in draft ? draft.pendingComposition : undefined;
+}
+
 /** Returns true when the creator has typed, drawn or attached anything. */
 export function hasDraftInput(draft: DoorDraft | null): boolean {
   if (!draft) return false;
@@ -85,5 +93,6 @@ export function hasDraftInput(draft: DoorDraft | null): boolean {
     draft;
   const texts = [fields.text, fields.title, fields.artist, fields.songUrl, fields.placeName];
   const hasStrokes = draft.type === 'handwriting' && draft.strokes.length > 0;
-  return hasStrokes || getMediaIds(draft).length > 0 || texts.some((value) => value?.trim());
+  const hasMedia = getMediaIds(draft).length > 0 || getPendingComposition(draft) !== undefined;
+  return hasStrokes || hasMedia || texts.some((value) => value?.trim());
 }

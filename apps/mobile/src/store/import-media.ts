@@ -1,13 +1,20 @@
 import { MAX_IMAGE_SIDE_PIXELS } from '@advent/domain/limits';
 import type { MediaKind } from '@advent/domain/options';
 import type { Services } from '../services/services';
+import type { Composition } from './composition';
 import type { LocalMedia } from './local-calendar';
 
 /** A picked photo, a recording, or a finished JPEG (`image`) or PNG (`drawing`) that is stored unchanged. */
 export type MediaSource =
   | { kind: 'image'; uri: string }
   | { kind: 'audio'; uri: string; durationSec: number }
-  | { kind: 'image' | 'drawing'; bytes: Uint8Array; width: number; height: number };
+  | {
+      kind: 'image' | 'drawing';
+      bytes: Uint8Array;
+      width: number;
+      height: number;
+      composition?: Composition;
+    };
 
 const THUMBNAIL_SIDE_PIXELS = 480;
 const FILE_EXTENSIONS: Record<MediaKind, string> = { image: 'jpg', drawing: 'png', audio: 'm4a' };
@@ -38,10 +45,10 @@ async function storeFile(
   { imageEncoder, mediaFiles }: Services,
   source: MediaSource,
   fileName: string,
-): Promise<Pick<LocalMedia, 'width' | 'height' | 'durationSec'>> {
+): Promise<Pick<LocalMedia, 'width' | 'height' | 'durationSec' | 'composition'>> {
   if ('bytes' in source) {
     await mediaFiles.writeFile(fileName, source.bytes);
-    return { width: source.width, height: source.height, durationSec: null };
+    return { width: source.width, height: source.height, durationSec: null, composition: source.composition };
   }
   if (source.kind === 'audio') {
     await mediaFiles.copyFile(source.uri, fileName);
@@ -57,7 +64,7 @@ export async function importMedia(services: Services, source: MediaSource): Prom
   const id = services.createId();
   const { kind } = source;
   const fileName = getMediaFileName({ id, kind });
-  const measurements = await storeFile(services, source, fileName);
+  const metadata = await storeFile(services, source, fileName);
   const thumbnailFileName = await createThumbnail(services, kind, fileName);
-  return { id, kind, ...measurements, fileName, thumbnailFileName, isUploaded: false };
+  return { id, kind, ...metadata, fileName, thumbnailFileName, isUploaded: false };
 }

@@ -2,6 +2,7 @@ import { MEDIA_KINDS } from '@advent/domain/options';
 import { calendarSettingsSchema, creatorCalendarSchema } from '@advent/domain/schemas/calendar';
 import { type DoorType, swapDoorsRequestSchema } from '@advent/domain/schemas/door';
 import { z } from 'zod';
+import { compositionSchema } from './composition';
 import { doorDraftSchema } from './door-draft';
 
 const doorTypeSchema = z.custom<DoorType>((type) => doorDraftSchema.safeParse({ type }).success);
@@ -29,6 +30,8 @@ const localMediaSchema = z.object({
   fileName: z.string().nullable(),
   thumbnailFileName: z.string().nullable(),
   isUploaded: z.boolean(),
+  /** What the Photo Booth exported this image from. */
+  composition: compositionSchema.optional(),
 });
 export type LocalMedia = z.infer<typeof localMediaSchema>;
 

@@ -2,6 +2,7 @@ import type { MediaFiles } from '../services/media';
 import type { AppStore } from './app-store';
 import { getMediaIds } from './door-draft';
 import type { LocalCalendar } from './local-calendar';
+import { getSourcePhotoIds } from './source-photos';
 
 function getFileNames(calendars: LocalCalendar[]): Set<string> {
   const fileNames = calendars
@@ -12,7 +13,8 @@ function getFileNames(calendars: LocalCalendar[]): Set<string> {
 
 function omitUnusedMedia(calendar: LocalCalendar): LocalCalendar {
   const usedIds = [...calendar.doors, ...calendar.hiddenDoors]
-    .flatMap((door) => [...getMediaIds(door.draft), ...getMediaIds(door.retainedDraft)])
+    .flatMap((door) => [door.draft, door.retainedDraft])
+    .flatMap((draft) => [...getMediaIds(draft), ...getSourcePhotoIds(calendar, draft)])
     .concat(calendar.coverMediaId ?? []);
   const entries = Object.entries(calendar.media);
   const usedEntries = entries.filter(([id]) => usedIds.includes(id));

@@ -1,8 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 import { computeCardLayout } from '../../src/features/photo-booth/model/card-layout';
-import type { Composition } from '../../src/features/photo-booth/model/composition';
 import { exportComposition } from '../../src/features/photo-booth/scene/export-composition';
+import type { Composition } from '../../src/store/composition';
 import { host } from '../support/test-host';
 import { decodeImage, matchColor } from '../support/test-pixels';
 import { createComposition, createPhoto, HEART } from './test-composition';

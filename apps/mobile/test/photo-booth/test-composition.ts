@@ -1,4 +1,4 @@
-import { type Composition, EMPTY_COMPOSITION } from '../../src/features/photo-booth/model/composition';
+import { type Composition, EMPTY_COMPOSITION } from '../../src/store/composition';
 
 export function createPhoto(id: string, aspectRatio = 1.2): Composition['photos'][number] {
   return { id, aspectRatio, focus: { x: 0.5, y: 0.5 } };

@@ -1,5 +1,5 @@
 import type { DoorType } from '@advent/domain/schemas/door';
-import { createDoorDraft, getMediaIds, type DoorDraft } from '../../store/door-draft';
+import { createDoorDraft, getMediaIds, getPendingComposition, type DoorDraft } from '../../store/door-draft';
 import type { DoorContext } from './door-props';
 import { getTextEntries } from './draft-text';
 import { getDefaultEventDateTime } from './invite/event-date';
@@ -23,7 +23,7 @@ export function createInitialDraft(door: DoorContext, type: DoorType): DoorDraft
 
 function describeMedia(draft: DoorDraft): string | null {
   if (draft.type === 'handwriting' && draft.strokes.length > 0) return 'the drawing';
-  if (getMediaIds(draft).length === 0) return null;
+  if (getMediaIds(draft).length === 0 && !getPendingComposition(draft)) return null;
   if (draft.type === 'handwriting') return 'the drawing';
   return draft.type === 'voice' ? 'the recording' : 'the photo';
 }
@@ -44,7 +44,10 @@ export function convertDraft(door: DoorContext, previous: DoorDraft, type: DoorT
     draft: {
       ...initialDraft,
       ...Object.fromEntries(retainedEntries.map(({ field, value }) => [field, value])),
-      ...(isMediaRetained && { mediaIds: getMediaIds(previous) }),
+      ...(isMediaRetained && {
+        mediaIds: getMediaIds(previous),
+        pendingComposition: getPendingComposition(previous),
+      }),
       doorStyle: previous.doorStyle,
     },
     lostContent: [lostMedia, ...lostLabels, lostDate].filter((name) => name !== null),

@@ -7,14 +7,15 @@ import { Button } from '../../components/button';
 import { Header } from '../../components/header';
 import { IconButton } from '../../components/icon-button';
 import { navigateBack } from '../../components/navigate-back';
-import type { ImageFile } from '../../components/render-offscreen';
 import { Screen } from '../../components/screen';
 import { Skeleton } from '../../components/skeleton';
 import { Text } from '../../components/text';
+import { useDisabledBackSwipe } from '../../components/use-disabled-back-swipe';
+import { useRuntime } from '../../runtime-context';
+import { MAX_PHOTO_COUNT } from '../../store/composition';
 import { FONT_ASSETS, FONTS } from '../../theme/fonts';
+import { type BoothDoor, storeExport, storePendingComposition } from './door-composition';
 import { EmptyBooth } from './empty-booth';
-import { MAX_PHOTO_COUNT } from './model/composition';
-import { useCompositionHistory } from './model/use-composition-history';
 import { type BoothProblem, ProblemBanner } from './problem-banner';
 import { exportComposition } from './scene/export-composition';
 import { BoothStage } from './stage/booth-stage';
@@ -22,30 +23,31 @@ import type { PhotoOrigin } from './tools/photo-tool';
 import { ToolPanel } from './tools/tool-panel';
 import { useBoothPhotos } from './use-booth-photos';
 import { useDiscardConfirmation } from './use-discard-confirmation';
+import { useDoorComposition } from './use-door-composition';
 
-interface BoothEditorProps {
-  doorPhotoUri: string | null;
-  onExport: (file: ImageFile) => Promise<void>;
-}
-
-export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): ReactElement {
-  const history = useCompositionHistory();
-  const { composition, hasEdits, editComposition, undoEdit } = history;
+export function BoothEditor({ door }: { door: BoothDoor }): ReactElement {
+  const runtime = useRuntime();
+  const history = useDoorComposition(door);
+  const { composition, isPending, canUndo, editComposition, undoEdit } = history;
   const [problem, setProblem] = useState<BoothProblem | null>(null);
   const [exportStatus, setExportStatus] = useState<'idle' | 'exporting' | 'stored'>('idle');
   const [lastSelectedId, setSelectedId] = useState<string | null>(null);
-  const { photoSources, isLoading, pickPhotos } = useBoothPhotos(doorPhotoUri, history, setProblem);
+  const { photoSources, isLoading, pickPhotos } = useBoothPhotos(door.calendarId, history, setProblem);
   const captionTypeface = useTypeface(FONT_ASSETS[FONTS.script]);
 
   const assets = { photoSources, captionTypeface };
   const photoCount = composition.photos.length;
+  const isOpening = isLoading && (photoCount === 0 || Object.keys(photoSources).length === 0);
   const isBusy = isLoading || exportStatus !== 'idle';
   // Undo and removal can delete the selected item.
   const selectedId =
     [...composition.photos, ...composition.stickers].find(({ id }) => id === lastSelectedId)?.id ?? null;
   const editorProps = { composition, assets, selectedId, onSelect: setSelectedId, onEdit: editComposition };
 
-  useDiscardConfirmation(hasEdits && photoCount > 0 && exportStatus !== 'stored');
+  useDisabledBackSwipe();
+  useDiscardConfirmation(isPending && exportStatus !== 'stored', () =>
+    storePendingComposition(runtime, door, undefined),
+  );
   // Runs after the render that lifts the confirmation, which would otherwise intercept this navigation.
   useEffect(() => {
     if (exportStatus === 'stored') navigateBack();
@@ -56,7 +58,7 @@ export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): React
     setSelectedId(null);
     setExportStatus('exporting');
     try {
-      await onExport(await exportComposition(composition, assets));
+      await storeExport(runtime, door, await exportComposition(composition, assets), composition);
       setExportStatus('stored');
     } catch {
       setProblem('export-failed');
@@ -85,7 +87,7 @@ export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): React
         <IconButton
           icon={Undo2}
           accessibilityLabel="Undo"
-          isDisabled={!hasEdits || isBusy}
+          isDisabled={!canUndo || isBusy}
           onPress={undoEdit}
         />
       }
@@ -97,13 +99,13 @@ export function BoothEditor({ doorPhotoUri, onExport }: BoothEditorProps): React
       <Screen header={header} isScrollable={false} contentStyle={styles.content}>
         {problem && <ProblemBanner problem={problem} />}
         {photoCount === 0 && !isLoading && <EmptyBooth onAddPhotos={addPhotos} />}
-        {photoCount === 0 && isLoading && (
+        {isOpening && (
           <View accessible role="progressbar" aria-label="Opening photos" style={styles.loading}>
             <Skeleton width={200} height={260} borderRadius={4} />
             <Text color="textMuted">Warming up the booth…</Text>
           </View>
         )}
-        {photoCount > 0 && (
+        {photoCount > 0 && !isOpening && (
           <View style={[styles.fill, isBusy && styles.inert]}>
             <BoothStage {...editorProps} />
             <ToolPanel

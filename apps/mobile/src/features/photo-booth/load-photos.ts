@@ -1,11 +1,8 @@
-import { MAX_IMAGE_SIDE_PIXELS } from '@advent/domain/limits';
 import { Skia } from '@shopify/react-native-skia';
-import type { Services } from '../../services/services';
-import type { BoothPhoto } from './model/composition';
+import type { Runtime } from '../../runtime';
+import type { BoothPhoto } from '../../store/composition';
+import { createBoothPhoto } from './model/edits';
 import type { PhotoSource } from './scene/booth-scene';
-
-/** Faces are usually above the middle of a portrait photo. */
-const INITIAL_FOCUS = { x: 0.5, y: 0.35 };
 
 export interface LoadedPhotos {
   photos: BoothPhoto[];
@@ -14,27 +11,47 @@ export interface LoadedPhotos {
   failedCount: number;
 }
 
-async function loadSource({ imageEncoder }: Services, rawUri: string): Promise<PhotoSource> {
-  const { uri } = await imageEncoder.encodeImage(rawUri, MAX_IMAGE_SIDE_PIXELS, 'jpeg');
+async function decodePhoto(
+  { store, services }: Runtime,
+  calendarId: string,
+  mediaId: string,
+): Promise<PhotoSource> {
+  const fileName = store.getState().calendars[calendarId]?.media[mediaId]?.fileName;
+  if (!fileName) throw new Error(`media ${mediaId} has no local file`);
+  const uri = services.mediaFiles.getUri(fileName);
   const image = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(uri));
   if (!image) throw new Error(`Skia cannot decode the image at ${uri}`);
   return { uri, image };
 }
 
-/** An unreadable photo is skipped and counted. */
-export async function loadPhotos(services: Services, rawUris: string[]): Promise<LoadedPhotos> {
+/** Returns the sources by media id, without those that are unreadable. */
+export async function decodePhotos(
+  runtime: Runtime,
+  calendarId: string,
+  mediaIds: string[],
+): Promise<Record<string, PhotoSource>> {
+  const results = await Promise.allSettled(
+    mediaIds.map(async (mediaId) => [mediaId, await decodePhoto(runtime, calendarId, mediaId)] as const),
+  );
+  return Object.fromEntries(
+    results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])),
+  );
+}
+
+/** Stores picked photos as the calendar's media. An unreadable photo is skipped and counted. */
+export async function importPhotos(
+  runtime: Runtime,
+  calendarId: string,
+  rawUris: string[],
+): Promise<LoadedPhotos> {
   const result: LoadedPhotos = { photos: [], sources: {}, failedCount: 0 };
   // Sequential, because one decoded camera photo can take 200 MB.
-  for (const rawUri of rawUris) {
+  for (const uri of rawUris) {
     try {
-      const source = await loadSource(services, rawUri);
-      const id = services.createId();
-      result.sources[id] = source;
-      result.photos.push({
-        id,
-        aspectRatio: source.image.width() / source.image.height(),
-        focus: INITIAL_FOCUS,
-      });
+      const mediaId = await runtime.actions.addMedia(calendarId, { kind: 'image', uri });
+      const source = await decodePhoto(runtime, calendarId, mediaId);
+      result.sources[mediaId] = source;
+      result.photos.push(createBoothPhoto(mediaId, source.image.width() / source.image.height()));
     } catch {
       result.failedCount += 1;
     }

@@ -1,26 +1,20 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MissingCalendar } from '../../components/missing-calendar';
-import { useRuntime } from '../../runtime-context';
-import { getMediaIds } from '../../store/door-draft';
-import { useDoor, useMedia } from '../../store/hooks';
+import { useAppState } from '../../store/hooks';
 import { BoothEditor } from './booth-editor';
-import { canHoldPhoto, storeOnDoor } from './store-on-door';
+import { canHoldPhoto } from './door-composition';
 
 export function PhotoBoothScreen(): ReactElement {
   const params = useLocalSearchParams<{ calendarId: string; doorIndex: string }>();
   const { calendarId } = params;
   const doorIndex = Number(params.doorIndex);
-  const runtime = useRuntime();
-  const door = useDoor(calendarId, doorIndex);
-  const doorPhoto = useMedia(calendarId, getMediaIds(door?.draft ?? null)[0]);
+  const doorState = useAppState(({ calendars }) => {
+    const door = calendars[calendarId]?.doors[doorIndex - 1];
+    return door && { canHoldPhoto: canHoldPhoto(door.draft) };
+  });
 
-  if (!door) return <MissingCalendar />;
-  if (!canHoldPhoto(door.draft)) return <Redirect href={`/calendars/${calendarId}/doors/${doorIndex}`} />;
-  return (
-    <BoothEditor
-      doorPhotoUri={doorPhoto?.uri ?? null}
-      onExport={(file) => storeOnDoor(runtime, calendarId, doorIndex, file)}
-    />
-  );
+  if (!doorState) return <MissingCalendar />;
+  if (!doorState.canHoldPhoto) return <Redirect href={`/calendars/${calendarId}/doors/${doorIndex}`} />;
+  return <BoothEditor door={{ calendarId, doorIndex }} />;
 }

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useServices } from '../../services/use-services';
-import { type LoadedPhotos, loadPhotos } from './load-photos';
-import { EMPTY_COMPOSITION, MAX_PHOTO_COUNT } from './model/composition';
-import { addPhotos } from './model/edits';
+import { useRuntime } from '../../runtime-context';
+import { MAX_PHOTO_COUNT } from '../../store/composition';
+import { decodePhotos, importPhotos } from './load-photos';
+import { addPhotos, removePhoto } from './model/edits';
 import type { CompositionHistory } from './model/use-composition-history';
 import type { PhotoSource } from './scene/booth-scene';
 import type { PhotoOrigin } from './tools/photo-tool';
@@ -15,36 +15,32 @@ interface BoothPhotos {
   pickPhotos: (origin: PhotoOrigin) => Promise<void>;
 }
 
-/** Loads `doorPhotoUri` as the first photo, and adds picked photos to the composition. */
+/** Decodes the photos that the composition starts with, and adds picked photos to it. */
 export function useBoothPhotos(
-  doorPhotoUri: string | null,
+  calendarId: string,
   history: CompositionHistory,
   onProblem: (problem: PhotoProblem | null) => void,
 ): BoothPhotos {
-  const services = useServices();
-  // The export replaces the door's photo, which must not restart the booth.
-  const [initialPhotoUri] = useState(doorPhotoUri);
+  const runtime = useRuntime();
+  const [initialPhotoIds] = useState(history.composition.photos.map(({ id }) => id));
   // Sources of removed photos stay, because undo restores those photos.
   const [photoSources, setPhotoSources] = useState<Record<string, PhotoSource>>({});
-  const [isLoading, setIsLoading] = useState(initialPhotoUri !== null);
+  const [isLoading, setIsLoading] = useState(initialPhotoIds.length > 0);
 
-  function storeSources({ sources, failedCount }: LoadedPhotos): void {
-    setPhotoSources((previousSources) => ({ ...previousSources, ...sources }));
-    if (failedCount > 0) onProblem('unreadable');
-  }
-
-  const handleInitialLoad = useEffectEvent((loaded: LoadedPhotos) => {
-    storeSources(loaded);
-    history.resetComposition(addPhotos(EMPTY_COMPOSITION, loaded.photos));
+  const handleInitialSources = useEffectEvent((sources: Record<string, PhotoSource>) => {
+    const unreadableIds = initialPhotoIds.filter((id) => !(id in sources));
+    if (unreadableIds.length > 0) onProblem('unreadable');
+    history.editComposition((composition) => unreadableIds.reduce(removePhoto, composition));
+    setPhotoSources(sources);
     setIsLoading(false);
   });
   useEffect(() => {
-    if (initialPhotoUri === null) return;
-    void loadPhotos(services, [initialPhotoUri]).then((loaded) => handleInitialLoad(loaded));
-  }, [services, initialPhotoUri]);
+    if (initialPhotoIds.length === 0) return;
+    void decodePhotos(runtime, calendarId, initialPhotoIds).then((sources) => handleInitialSources(sources));
+  }, [runtime, calendarId, initialPhotoIds]);
 
   async function pickPhotos(origin: PhotoOrigin): Promise<void> {
-    const { photoPicker } = services;
+    const { photoPicker } = runtime.services;
     const remainingCount = MAX_PHOTO_COUNT - history.composition.photos.length;
     onProblem(null);
     setIsLoading(true);
@@ -54,10 +50,11 @@ export function useBoothPhotos(
         : photoPicker.pickPhotos(remainingCount));
       if (result.status === 'denied') onProblem(`${origin}-denied`);
       if (result.status !== 'picked') return;
-      const loaded = await loadPhotos(services, result.rawUris.slice(0, remainingCount));
-      storeSources(loaded);
-      if (loaded.photos.length > 0)
-        history.editComposition((composition) => addPhotos(composition, loaded.photos));
+      const rawUris = result.rawUris.slice(0, remainingCount);
+      const { photos, sources, failedCount } = await importPhotos(runtime, calendarId, rawUris);
+      setPhotoSources((previousSources) => ({ ...previousSources, ...sources }));
+      if (failedCount > 0) onProblem('unreadable');
+      if (photos.length > 0) history.editComposition((composition) => addPhotos(composition, photos));
     } catch {
       onProblem('unreadable');
     } finally {

@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useServices } from '../../services/use-services';
 
 /** Asks before the back button, the back swipe or Android's back action closes the screen. */
-export function useDiscardConfirmation(hasUnsavedEdits: boolean): void {
+export function useDiscardConfirmation(hasUnsavedEdits: boolean, onDiscard: () => void): void {
   const navigation = useNavigation();
   const { dialogs } = useServices();
 
@@ -16,7 +16,9 @@ export function useDiscardConfirmation(hasUnsavedEdits: boolean): void {
       isDestructive: true,
     });
     void confirmation.then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
+      if (!isConfirmed) return;
+      onDiscard();
+      navigation.dispatch(data.action);
     });
   });
 }

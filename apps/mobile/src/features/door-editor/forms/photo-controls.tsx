@@ -11,7 +11,10 @@ import { Banner } from '../../../components/banner';
 import { PermissionBanner } from '../../../components/permission-banner';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
+import { getPendingComposition } from '../../../store/door-draft';
+import { useAppState } from '../../../store/hooks';
 import type { DoorContext } from '../door-props';
+import { selectDraft } from '../use-door-draft';
 import type { PhotoImport } from './use-photo-import';
 
 const DENIAL_NOTICES = {
@@ -37,16 +40,26 @@ interface PhotoControlsProps {
 export function PhotoControls({ door, photoImport, mediaIds, onChange }: PhotoControlsProps): ReactElement {
   const { busySource, deniedSource, hasFailed, importPhoto, clearDenial } = photoImport;
   const hasPhoto = mediaIds.length > 0;
+  const hasPendingComposition = useAppState((state) =>
+    Boolean(getPendingComposition(selectDraft(state, door))),
+  );
 
   function openPhotoBooth(): void {
     // The Photo Booth writes to the stored draft, which a door with only a prompt does not have yet.
     onChange({ mediaIds });
-    router.push(`/calendars/${door.calendarId}/doors/${door.doorIndex}/photo-booth`);
+    router.navigate(`/calendars/${door.calendarId}/doors/${door.doorIndex}/photo-booth`);
   }
 
   return (
     <View style={styles.controls}>
       {deniedSource && <PermissionBanner {...DENIAL_NOTICES[deniedSource]} onOpenSettings={clearDenial} />}
+      {hasPendingComposition && (
+        <Banner
+          icon={Sticker}
+          title="Your Photo Booth edits are waiting."
+          message="Finish them to put them behind this door."
+        />
+      )}
       {hasFailed && (
         <Banner
           icon={ImageOff}
@@ -80,7 +93,7 @@ export function PhotoControls({ door, photoImport, mediaIds, onChange }: PhotoCo
       </View>
       <View style={styles.row}>
         <Button
-          label="Open in Photo Booth"
+          label={hasPendingComposition ? 'Continue in Photo Booth' : 'Open in Photo Booth'}
           icon={Sticker}
           variant="secondary"
           isCompact

@@ -1,5 +1,5 @@
 import type { SkRect, SkSize } from '@shopify/react-native-skia';
-import type { BoothPhoto, Composition } from './composition';
+import type { BoothPhoto, Composition } from '../../../store/composition';
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
 

@@ -1,7 +1,14 @@
 import { getCyclicItem } from '@advent/design/cyclic-item';
+import {
+  type BoothLayout,
+  type BoothPhoto,
+  type Composition,
+  MAX_PHOTO_COUNT,
+} from '../../../store/composition';
 import { CARD_WIDTH, computeCardLayout, FOOTER_HEIGHT } from './card-layout';
-import { type BoothLayout, type BoothPhoto, type Composition, MAX_PHOTO_COUNT } from './composition';
 
+/** Faces are usually above the middle of a portrait photo. */
+const INITIAL_FOCUS = { x: 0.5, y: 0.35 };
 const INITIAL_STICKER_SIZE = 200;
 
 /** Fractions of the photo area. New stickers go to the edges, where they cover no face and no other sticker. */
@@ -31,6 +38,10 @@ export function setLayout(composition: Composition, layout: BoothLayout): Compos
 
 export function setSinglePhoto(composition: Composition, singlePhotoId: string): Composition {
   return resizeCard(composition, { singlePhotoId });
+}
+
+export function createBoothPhoto(mediaId: string, aspectRatio: number): BoothPhoto {
+  return { id: mediaId, aspectRatio, focus: INITIAL_FOCUS };
 }
 
 /** Switches to the strip when there are several photos, so that the new ones are visible. */

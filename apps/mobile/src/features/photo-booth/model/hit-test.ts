@@ -1,5 +1,5 @@
+import type { Composition, PlacedSticker, Point } from '../../../store/composition';
 import { computeCardLayout } from './card-layout';
-import type { Composition, PlacedSticker, Point } from './composition';
 
 export interface HitTarget {
   kind: 'handle' | 'sticker' | 'photo';

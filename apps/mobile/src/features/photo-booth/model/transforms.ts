@@ -1,5 +1,5 @@
+import type { Composition, PlacedSticker, Point } from '../../../store/composition';
 import { clampNumber, computeCardLayout, computePhotoBounds } from './card-layout';
-import type { Composition, PlacedSticker, Point } from './composition';
 
 // Gestures call these worklets on the UI thread, and buttons call them on the JS thread.
 

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { areCompositionsEqual, type Composition, EMPTY_COMPOSITION } from './composition';
+import { areCompositionsEqual, type Composition } from '../../../store/composition';
 
 /** Consecutive edits with the same `mergeKey` are undone as one. */
 export type EditComposition = (update: (composition: Composition) => Composition, mergeKey?: string) => void;
@@ -12,15 +12,13 @@ interface History {
 
 export interface CompositionHistory {
   composition: Composition;
-  hasEdits: boolean;
+  canUndo: boolean;
   editComposition: EditComposition;
   undoEdit: () => void;
-  /** Starts from `composition` with nothing to undo. */
-  resetComposition: (composition: Composition) => void;
 }
 
-export function useCompositionHistory(): CompositionHistory {
-  const [history, setHistory] = useState<History>({ composition: EMPTY_COMPOSITION, undoStack: [] });
+export function useCompositionHistory(initialComposition: Composition): CompositionHistory {
+  const [history, setHistory] = useState<History>({ composition: initialComposition, undoStack: [] });
 
   const editComposition = useCallback<EditComposition>((update, mergeKey) => {
     setHistory((previous) => {
@@ -32,10 +30,6 @@ export function useCompositionHistory(): CompositionHistory {
     });
   }, []);
 
-  function resetComposition(composition: Composition): void {
-    setHistory({ composition, undoStack: [] });
-  }
-
   function undoEdit(): void {
     setHistory(({ composition, undoStack }) => ({
       composition: undoStack.at(-1) ?? composition,
@@ -43,6 +37,6 @@ export function useCompositionHistory(): CompositionHistory {
     }));
   }
 
-  const hasEdits = history.undoStack.length > 0;
-  return { composition: history.composition, hasEdits, editComposition, undoEdit, resetComposition };
+  const canUndo = history.undoStack.length > 0;
+  return { composition: history.composition, canUndo, editComposition, undoEdit };
 }

@@ -1,8 +1,8 @@
 import { MAX_IMAGE_SIDE_PIXELS } from '@advent/domain/limits';
 import { makeMutable } from 'react-native-reanimated';
 import { type ImageFile, renderOffscreen } from '../../../components/render-offscreen';
+import type { Composition } from '../../../store/composition';
 import { computeCardLayout } from '../model/card-layout';
-import type { Composition } from '../model/composition';
 import { BoothScene, type SceneAssets } from './booth-scene';
 
 export function exportComposition(composition: Composition, assets: SceneAssets): Promise<ImageFile> {

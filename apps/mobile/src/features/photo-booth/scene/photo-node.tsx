@@ -1,8 +1,8 @@
 import { FilterMode, Group, Image, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import type { Composition } from '../../../store/composition';
 import { computePhotoBounds, type PhotoCell } from '../model/card-layout';
-import type { Composition } from '../model/composition';
 
 // The screen shows a photo at about a fifth of its size, which aliases without mipmaps.
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };

@@ -3,7 +3,7 @@ import { STICKER_SIZE } from '@advent/design/stickers/sticker';
 import { Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
-import type { Composition, PlacedSticker } from '../model/composition';
+import type { Composition, PlacedSticker } from '../../../store/composition';
 
 interface StickerNodeProps {
   sticker: PlacedSticker;

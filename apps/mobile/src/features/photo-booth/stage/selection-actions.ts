@@ -10,7 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { Composition } from '../model/composition';
+import type { Composition } from '../../../store/composition';
 import { removePhoto, removeSticker, reorderPhoto } from '../model/edits';
 import { movePhoto, transformSticker } from '../model/transforms';
 

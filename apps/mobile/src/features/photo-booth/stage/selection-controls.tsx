@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/icon-button';
-import { areCompositionsEqual, type Composition } from '../model/composition';
+import { areCompositionsEqual, type Composition } from '../../../store/composition';
 import type { EditComposition } from '../model/use-composition-history';
 import { getPhotoActions, getStickerActions, type SelectionAction } from './selection-actions';
 

@@ -2,7 +2,7 @@ import { MATERIAL_COLORS } from '@advent/design/tokens';
 import { Circle, DashPathEffect, Group, Path, Rect, type SkRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
-import type { Composition, PlacedSticker } from '../model/composition';
+import type { Composition, PlacedSticker } from '../../../store/composition';
 import { getHandleCenter } from '../model/hit-test';
 
 const HANDLE_RADIUS = 12;

@@ -1,8 +1,8 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Composition, Point } from '../../../store/composition';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
-import type { Composition, Point } from '../model/composition';
 import { findHitTarget, type HitTarget } from '../model/hit-test';
 import { computeCornerChange, movePhoto, transformSticker } from '../model/transforms';
 import { convertToScenePoint, type Viewport } from './viewport';

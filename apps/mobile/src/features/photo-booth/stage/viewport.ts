@@ -1,5 +1,5 @@
 import type { SkSize } from '@shopify/react-native-skia';
-import type { Point } from '../model/composition';
+import type { Point } from '../../../store/composition';
 
 /** Leaves room for the selection controls on both sides of the card. */
 const HORIZONTAL_INSET = 60;

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/chip';
 import { TextField } from '../../../components/text-field';
 import { useServices } from '../../../services/use-services';
+import { type Composition, MAX_CAPTION_LENGTH } from '../../../store/composition';
 import { SCREEN_PADDING } from '../../../theme/metrics';
-import { type Composition, MAX_CAPTION_LENGTH } from '../model/composition';
 import type { EditComposition } from '../model/use-composition-history';
 
 interface CaptionToolProps {
