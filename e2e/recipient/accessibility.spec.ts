@@ -1,18 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { CALENDAR_STYLES } from '@advent/domain/options';
-import type { Page } from '@playwright/test';
+import { expectNoViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getDoor, getDoorDialog, submitGateAnswer, tapDoor } from '../support/recipient-page';
 import { ALL_DOOR_TYPES, SAMPLE_DOORS } from '../support/sample-doors';
 import { getInstantOnDay } from '../support/sent-calendar';
 
 const { coupon, invite, photo, question, scratch } = SAMPLE_DOORS;
-
-async function expectNoViolations(page: Page) {
-  // The page has no frames, so the mode that opens a second page to merge their results is not needed.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect.soft(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
-}
 
 for (const style of CALENDAR_STYLES) {
   test(`axe: the ${style} layout`, async ({ page, createCalendar }) => {

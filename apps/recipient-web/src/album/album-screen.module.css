@@ -1,63 +1,43 @@
 .screen {
-  display: flex;
-  flex-direction: column;
-  gap: 20px;
+  display: grid;
+  grid-template-rows: auto 1fr;
+  max-width: 1240px;
   min-height: 100dvh;
+  margin-inline: auto;
   padding: 24px var(--page-gutter) 110px;
   overflow-x: clip;
 }
 
-.header {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  width: min(100%, 920px);
-  min-height: 44px;
-  margin-inline: auto;
-
-  & button[data-variant] {
-    min-height: 44px;
-    font-size: 0.9375rem;
-  }
-}
-
 .title {
-  font-size: 1.9rem;
+  grid-area: 1 / 1;
+  font-size: min(1.9rem, 12vw);
+  line-height: 44px;
 }
 
-.ready {
-  display: flex;
-  flex-wrap: wrap;
+.filled {
+  grid-template:
+    'title pdf' auto
+    'pdf-status pdf-status' auto
+    'book book' auto
+    'zip zip' auto
+    'zip-status zip-status' auto
+    'note note' auto / auto minmax(0, 1fr);
+  align-content: start;
   align-items: center;
-  justify-content: center;
-  gap: 0 8px;
-  margin-block: -12px;
-  font-size: 0.9375rem;
-
-  & svg {
-    color: var(--color-success);
-  }
-
-  & a {
-    padding-block: 12px;
-    color: var(--gold-text);
-    font-weight: 600;
-  }
+  column-gap: 12px;
 }
 
-.archive {
-  display: grid;
-  gap: 12px;
-  width: min(100%, 350px);
-  margin-inline: auto;
+.book {
+  grid-area: book;
+  margin-block: 20px 16px;
+}
 
-  & > p {
-    font-size: 0.875rem;
-    text-align: center;
-    text-wrap: balance;
-  }
+.note {
+  display: grid;
+  grid-area: note;
+  margin-top: 10px;
+  font-size: 0.875rem;
+  text-align: center;
 }
 
 .empty {
@@ -73,6 +53,7 @@
   margin-bottom: 8px;
 
   & span {
+    position: relative;
     display: grid;
     grid-area: 1 / 1;
     place-items: center;
@@ -93,5 +74,20 @@
   & span:nth-child(2) {
     background: var(--kraft);
     transform: translateX(18px) rotate(10deg);
+  }
+}
+
+@media (min-width: 900px) {
+  .filled {
+    grid-template:
+      'title note zip pdf' auto
+      'pdf-status pdf-status pdf-status pdf-status' auto
+      'zip-status zip-status zip-status zip-status' auto
+      'book book book book' auto / auto minmax(0, 1fr) auto auto;
+  }
+
+  .note {
+    margin: 0 4px 0 0;
+    text-align: end;
   }
 }

@@ -1,15 +1,14 @@
 import { createAlbum, type Album } from '@advent/domain/album';
-import { BookOpen, Download, FolderDown } from 'lucide-preact';
+import { BookOpen } from 'lucide-preact';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
-import { Button, LinkButton } from '../components/button';
+import { LinkButton } from '../components/button';
 import { Message } from '../components/message';
 import { formatLongDate, getDisplayTimeZone } from '../format/dates';
 import { useCalendar } from '../state/page-context';
 import { AlbumReader } from './album-reader';
 import styles from './album-screen.module.css';
-import { ExportStatus } from './export-status';
-import { useAlbumExport } from './use-album-export';
+import { ExportControl } from './export-control';
 
 const TITLE = <h1 class={`display ${styles.title}`}>Album</h1>;
 
@@ -21,8 +20,8 @@ function EmptyAlbum(): VNode {
     preview: 'Every door you fill becomes a page here, ready to leaf through and print.',
   };
   return (
-    <>
-      <div class={styles.header}>{TITLE}</div>
+    <main class={styles.screen}>
+      {TITLE}
       <div class={styles.empty}>
         <div class={styles.emptyPages}>
           <span />
@@ -36,47 +35,34 @@ function EmptyAlbum(): VNode {
         </Message>
         {viewer === 'recipient' && <LinkButton href="#calendar">Go to the calendar</LinkButton>}
       </div>
-    </>
+    </main>
   );
 }
 
 function FilledAlbum({ album }: { album: Album }): VNode {
   const calendar = useCalendar();
-  const pdfExport = useAlbumExport('pdf');
-  const zipExport = useAlbumExport('zip');
   return (
-    <>
-      <div class={styles.header}>
-        {TITLE}
-        <Button isPending={pdfExport.request.isPending} onClick={pdfExport.startExport}>
-          {!pdfExport.request.isPending && <Download size={20} />}
-          {pdfExport.request.isPending ? 'Making PDF…' : 'Save PDF'}
-        </Button>
+    <main class={`${styles.screen} ${styles.filled}`}>
+      {TITLE}
+      <ExportControl format="pdf" />
+      <div class={styles.book}>
+        <AlbumReader album={album} />
       </div>
-      <ExportStatus albumExport={pdfExport} readyText="Your PDF is ready." />
-      <AlbumReader album={album} />
-      <div class={styles.archive}>
-        <Button variant="secondary" isPending={zipExport.request.isPending} onClick={zipExport.startExport}>
-          {!zipExport.request.isPending && <FolderDown size={20} />}
-          {zipExport.request.isPending ? 'Packing it all up…' : 'Download everything'}
-        </Button>
-        <ExportStatus albumExport={zipExport} readyText="Everything is ready." />
-        <p class="muted">
-          The PDF, photos, handwriting and voice notes in one ZIP file.
-          {calendar.purgeAt &&
-            ` Save it before ${formatLongDate(calendar.purgeAt, getDisplayTimeZone(calendar))}, when the album is deleted.`}
-        </p>
-      </div>
-    </>
+      <ExportControl format="zip" />
+      <p class={`muted ${styles.note}`}>
+        <span>The PDF, photos and voice notes, in one ZIP.</span>
+        {calendar.purgeAt && (
+          <span>
+            The album is here until {formatLongDate(calendar.purgeAt, getDisplayTimeZone(calendar))}.
+          </span>
+        )}
+      </p>
+    </main>
   );
 }
 
 export function AlbumScreen(): VNode {
   const calendar = useCalendar();
   const album = useMemo(() => createAlbum(calendar), [calendar]);
-  return (
-    <main class={styles.screen}>
-      {album.pages.length > 0 ? <FilledAlbum album={album} /> : <EmptyAlbum />}
-    </main>
-  );
+  return album.pages.length > 0 ? <FilledAlbum album={album} /> : <EmptyAlbum />;
 }

@@ -5,14 +5,16 @@ import { sendRequest } from '../api/http-client';
 import { useRequest, type TrackedRequest } from '../api/use-request';
 import { getRemainingMs } from '../state/server-clock';
 
-export interface AlbumExport {
+export type ExportFormat = 'pdf' | 'zip';
+
+interface AlbumExport {
   request: TrackedRequest;
   /** The finished download, until its URL expires. */
   link: ExpiringLink | undefined;
   startExport: () => void;
 }
 
-export function useAlbumExport(format: 'pdf' | 'zip'): AlbumExport {
+export function useAlbumExport(format: ExportFormat): AlbumExport {
   const request = useRequest();
   const [link, setLink] = useState<ExpiringLink>();
 

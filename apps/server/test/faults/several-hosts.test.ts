@@ -6,8 +6,9 @@ import { createSentCalendar, QUESTION } from '../support/test-calendars';
 import type { TestServer } from '../support/test-server';
 
 /** Returns a function that alternates between two processes on the server's database and media. */
-async function startTwoHosts({ storage }: TestServer) {
-  const hosts = await Promise.all([startServerProcess(storage), startServerProcess(storage)]);
+async function startTwoHosts({ storage, config }: TestServer) {
+  const environment = { ...storage, PAGE_DIRECTORY: config.pageDirectory };
+  const hosts = await Promise.all([startServerProcess(environment), startServerProcess(environment)]);
   let requestCount = 0;
   return (method: string, path: string, options?: object) =>
     hosts[requestCount++ % 2].sendRequest(method, path, options);
@@ -86,4 +87,15 @@ test('a link signed by one host works on the other', async () => {
   const response = await sendRequest('GET', link.url.replace('/c/', '/api/shared/'));
 
   expect(response.body.viewer).toBe('preview');
+});
+
+test('an album URL signed by one host downloads from the other', async () => {
+  const { server, recipientClient } = await createSentCalendar({ currentDay: 1 });
+  await recipientClient.openDoor(1);
+  const sendRequest = await startTwoHosts(server);
+  const { body: link } = await sendRequest('POST', `/api/shared/${recipientClient.shareToken}/album-pdf`);
+
+  const response = await sendRequest('GET', link.url);
+
+  expect(response.body).toMatch(/^%PDF-/);
 });

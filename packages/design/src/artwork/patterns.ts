@@ -3,6 +3,7 @@ import { drawFir, drawSparkle } from './shapes';
 import { repeatMarkup, wrapSvg } from './svg';
 
 export const PATTERN_TILE_SIZE = 28;
+const PATTERN_OPACITY = 0.3;
 
 function drawSnowflake(center: number, color: string): string {
   return repeatMarkup(
@@ -44,7 +45,24 @@ export function drawPatternTile(name: PatternName, color: string): string {
   const size = PATTERN_TILE_SIZE;
   return wrapSvg(
     `0 0 ${size} ${size}`,
-    `<g opacity="0.3">${DRAW_FUNCTIONS[name](color)}</g>`,
+    `<g opacity="${PATTERN_OPACITY}">${DRAW_FUNCTIONS[name](color)}</g>`,
     `width="${size}" height="${size}"`,
+  );
+}
+
+/** Repeats the tile inside one image with one transparency group, which a PDF stores as compact vectors. */
+export function drawPatternSheet(
+  name: PatternName,
+  color: string,
+  columnCount: number,
+  rowCount: number,
+): string {
+  const size = PATTERN_TILE_SIZE;
+  const row = repeatMarkup(columnCount, (index) => `<use href="#tile" x="${index * size}"/>`);
+  const rows = repeatMarkup(rowCount, (index) => `<use href="#row" y="${index * size}"/>`);
+  return wrapSvg(
+    `0 0 ${columnCount * size} ${rowCount * size}`,
+    `<defs><g id="tile">${DRAW_FUNCTIONS[name](color)}</g><g id="row">${row}</g></defs>
+    <g opacity="${PATTERN_OPACITY}">${rows}</g>`,
   );
 }

@@ -36,7 +36,7 @@
   content: '';
   position: absolute;
   inset: 0;
-  background: linear-gradient(#091626d9, #0916268c 32%, #0000 55% 76%, #091626d9);
+  background: linear-gradient(#0000 76%, #091626d9);
 }
 
 .masthead {
@@ -47,7 +47,8 @@
 }
 
 .photo + .masthead {
-  padding-top: 9cqw;
+  padding-block: 9cqw 20cqw;
+  background: linear-gradient(#091626d9, #091626a6 calc(100% - 22cqw), #0000);
 }
 
 .label {

@@ -1,7 +1,5 @@
-import { drawPatternTile, PATTERN_TILE_SIZE } from '@advent/design/artwork/patterns';
-import { repeatMarkup, wrapSvg } from '@advent/design/artwork/svg';
+import { drawPatternSheet } from '@advent/design/artwork/patterns';
 import { getDoorPattern } from '@advent/design/door-appearance';
-import type { PatternName } from '@advent/design/scenes';
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { AlbumPage } from '@advent/domain/album';
 import type { CardColor } from '@advent/domain/options';
@@ -17,30 +15,13 @@ import styles from './figure.module.css';
 const PATTERN_COLUMN_COUNT = 10;
 const PATTERN_ROW_COUNT = 14;
 
-/** Repeats the tile inside one image, because a repeating background prints as a blurred bitmap. */
-function createPatternUrl(pattern: PatternName, color: CardColor): string {
-  const tile = drawPatternTile(pattern, CARD_PALETTES[color].accent);
-  const row = repeatMarkup(
-    PATTERN_COLUMN_COUNT,
-    (index) => `<use href="#tile" x="${index * PATTERN_TILE_SIZE}"/>`,
-  );
-  const rows = repeatMarkup(
-    PATTERN_ROW_COUNT,
-    (index) => `<use href="#row" y="${index * PATTERN_TILE_SIZE}"/>`,
-  );
-  const svg = wrapSvg(
-    `0 0 ${PATTERN_COLUMN_COUNT * PATTERN_TILE_SIZE} ${PATTERN_ROW_COUNT * PATTERN_TILE_SIZE}`,
-    `<defs><g id="tile">${tile}</g><g id="row">${row}</g></defs>${rows}`,
-  );
-  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
-}
-
-/** Wrapping paper that fills its parent. */
+/** Wrapping paper that fills its parent. It is one image, because a repeating background prints as a bitmap. */
 export function PatternFill({ page, color }: { page: AlbumPage; color: CardColor }): VNode {
   const pattern = getDoorPattern(useContext(AlbumContext).album.scene, page.doorIndex);
+  const svg = drawPatternSheet(pattern, CARD_PALETTES[color].accent, PATTERN_COLUMN_COUNT, PATTERN_ROW_COUNT);
   return (
     <div class={styles.pattern}>
-      <img src={createPatternUrl(pattern, color)} alt="" />
+      <img src={`data:image/svg+xml,${encodeURIComponent(svg)}`} alt="" />
     </div>
   );
 }

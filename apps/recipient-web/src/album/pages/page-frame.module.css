@@ -33,7 +33,7 @@
   gap: 4cqw;
   padding: 4.4cqw var(--page-margin) 3cqw;
   color: var(--page-muted);
-  font: 600 2.6cqw / 1.25 var(--font-display);
+  font: 600 max(2.6cqw, 0.8 * var(--min-text-size)) / 1.25 var(--font-display);
 
   & [dir] {
     white-space: normal;
@@ -90,7 +90,7 @@
 .date {
   flex: 1;
   color: var(--page-muted);
-  font: 600 3.1cqw / 1.3 var(--font-label);
+  font: 600 max(3.1cqw, 0.92 * var(--min-text-size)) / 1.3 var(--font-label);
 
   & b {
     display: block;
@@ -98,7 +98,7 @@
     padding-bottom: 1cqw;
     border-bottom: 0.2cqw solid;
     color: var(--page-text);
-    font-size: 2.6cqw;
+    font-size: 0.84em;
     font-weight: 600;
     letter-spacing: 0.12em;
     text-transform: uppercase;

@@ -2,8 +2,8 @@ import path from 'node:path';
 import type { MediaKind } from '@advent/domain/options';
 import type { AlbumSnapshot } from './album-snapshot';
 
-/** Characters that a file system reserves, and invisible ones that can disguise an extension. */
-const UNSAFE_CHARACTERS_PATTERN = /[\\/:*?"<>|\p{Control}\p{Bidi_Control}]+/gu;
+/** White space, characters that a file system reserves, and invisible ones that can disguise an extension. */
+const UNSAFE_CHARACTERS_PATTERN = /[\\/:*?"<>|\s\p{Control}\p{Bidi_Control}]+/gu;
 /** At 4 bytes a code point, this leaves room for an extension within a file name's 255 bytes. */
 const MAX_TITLE_LENGTH = 50;
 

@@ -5,11 +5,14 @@ import { findChromiumPath } from '../../chromium-path';
 import type { Config } from '../../config';
 import { printDocument, type PrintDocument } from './print-document';
 
-async function launchBrowser(chromiumPath: string | undefined): Promise<Browser> {
+type PrinterConfig = Pick<Config, 'chromiumPath' | 'pdf'>;
+
+async function launchBrowser({ chromiumPath, pdf }: PrinterConfig): Promise<Browser> {
   // Imported on first use, because loading it slows every server start.
   const { chromium } = await import('playwright-core');
   return chromium.launch({
     executablePath: findChromiumPath(chromiumPath),
+    timeout: pdf.timeoutMs,
     // Without hinting, text has the same width when it is measured and when it is printed.
     args: ['--font-render-hinting=none', '--host-resolver-rules=MAP * ~NOTFOUND'],
     // On a signal the server drains its requests first, and then calls `closeBrowser`.
@@ -24,7 +27,7 @@ export class PdfPrinter {
   private browserPromise: Promise<Browser> | undefined;
   private idleTimer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly config: Pick<Config, 'chromiumPath' | 'pdf'>) {
+  constructor(private readonly config: PrinterConfig) {
     this.queue.on('active', () => {
       clearTimeout(this.idleTimer);
     });
@@ -63,7 +66,7 @@ export class PdfPrinter {
   private async getBrowser(): Promise<Browser> {
     const runningBrowser = await this.browserPromise;
     if (runningBrowser?.isConnected()) return runningBrowser;
-    this.browserPromise = launchBrowser(this.config.chromiumPath);
+    this.browserPromise = launchBrowser(this.config);
     return this.browserPromise;
   }
 }
