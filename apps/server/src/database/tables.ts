@@ -1,4 +1,4 @@
-import type { MediaKind, Product, ReactionEmoji } from '@advent/domain/options';
+import type { MediaKind, Product } from '@advent/domain/options';
 import type { ActivityEntry } from '@advent/domain/schemas/activity';
 import type { CalendarSettings } from '@advent/domain/schemas/calendar';
 import type { StoreTransaction } from '@advent/domain/schemas/purchase';
@@ -54,7 +54,7 @@ interface DoorTable {
   mediaId: string | null;
   eventAt: number | null;
   openedAt: number | null;
-  reaction: ReactionEmoji | null;
+  reaction: string | null;
   reactedAt: number | null;
   reply: string | null;
   repliedAt: number | null;

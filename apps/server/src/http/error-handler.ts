@@ -22,7 +22,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
     return new ApiError('BODY_TOO_LARGE', `body must be at most ${request.routeOptions.bodyLimit} bytes`);
   }
   if (error.statusCode === 415) {
-    return new ApiError('MEDIA_TYPE_UNSUPPORTED', 'Content-Type must be application/json');
+    return new ApiError('MEDIA_TYPE_UNSUPPORTED', 'Content-Type must be a valid media type');
   }
   if (error.statusCode === 416) {
     return new ApiError('RANGE_NOT_SATISFIABLE', 'Range must start before the end of the file');

@@ -40,6 +40,17 @@ test('a transaction that the store rejects changes nothing', async () => {
   expect((await listPurchases(creatorClient)).purchases).toEqual([]);
 });
 
+test('an unknown platform gets a message that names the fields', async () => {
+  const { creatorClient } = await createDraftCalendar();
+
+  const response = await creatorClient.requestPath('POST', '/send', {
+    platform: 'web',
+    transactionId: 'test-1',
+  });
+
+  expect(response).toMatchObject({ statusCode: 400, body: { message: expect.stringContaining('platform') } });
+});
+
 test('concurrent requests with one transaction give one link and one purchase', async () => {
   const { creatorClient } = await createDraftCalendar();
 

@@ -46,6 +46,7 @@ const VALID_FIELD_VALUES: FieldValues = {
   keepCode: '0123456789ABCDEFGHJK',
   recoveredOwnerKey: 'f'.repeat(32),
   doorIndex: 1,
+  emoji: '❤️',
 };
 
 function listUnionMembers(schema: JsonSchema) {

@@ -8,6 +8,7 @@ import {
   doorIndexSchema,
   idSchema,
   localDateTimeSchema,
+  requestIdSchema,
   timeZoneSchema,
 } from './fields';
 
@@ -115,7 +116,7 @@ export type DoorType = DoorContent['type'];
 export type DoorContentOf<T extends DoorType> = Extract<DoorContent, { type: T }>;
 
 export const swapDoorsRequestSchema = z.object({
-  requestId: idSchema,
+  requestId: requestIdSchema,
   firstIndex: doorIndexSchema,
   secondIndex: doorIndexSchema,
 });

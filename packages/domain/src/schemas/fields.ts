@@ -41,7 +41,12 @@ export const localDateTimeSchema = z.iso
   .length(16, 'must have the format YYYY-MM-DDTHH:mm')
   .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
 export const timeZoneSchema = z.string().max(64).refine(isKnownTimeZone, 'must be an IANA time zone');
-export const ownerKeySchema = z.string().regex(/^[0-9a-f]{32}$/, 'must be 32 hexadecimal characters');
+export const ownerKeySchema = z
+  .string()
+  .regex(/^[0-9a-fA-F]{32}$/, 'must be 32 hexadecimal characters')
+  .toLowerCase();
+/** Chosen by the client, and repeated in each retry of one request. */
+export const requestIdSchema = createRequiredTextSchema(100);
 
 const DOOR_INDEX_MESSAGE = `must be between 1 and ${MAX_DOOR_COUNT}`;
 export const doorIndexSchema = z.int().min(1, DOOR_INDEX_MESSAGE).max(MAX_DOOR_COUNT, DOOR_INDEX_MESSAGE);

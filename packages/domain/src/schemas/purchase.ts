@@ -9,7 +9,9 @@ const storeTransactionSchema = z.object({
 });
 export type StoreTransaction = z.infer<typeof storeTransactionSchema>;
 
-export const paymentSchema = z.union([storeTransactionSchema, z.object({ useCredit: z.literal(true) })]);
+export const paymentSchema = z.union([storeTransactionSchema, z.object({ useCredit: z.literal(true) })], {
+  error: 'must have platform ("ios" or "android") and transactionId, or useCredit: true',
+});
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const recordPurchaseRequestSchema = storeTransactionSchema.extend({

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
-import { REACTION_EMOJIS } from '../options';
 import { calendarSettingsSchema } from './calendar';
 import { doorContentSchema, doorStyleSchema } from './door';
-import { createRequiredTextSchema, doorIndexSchema, idSchema, instantSchema } from './fields';
+import { createRequiredTextSchema, doorIndexSchema, instantSchema, requestIdSchema } from './fields';
 import { mediaSchema } from './media';
 
 const closedDoorSchema = z.object({
@@ -20,7 +19,7 @@ export const openedDoorSchema = closedDoorSchema.extend({
   media: z.array(mediaSchema),
   /** An invite's `eventDateTime`, resolved in its zone. */
   eventAt: instantSchema.nullable(),
-  reaction: z.enum(REACTION_EMOJIS).nullable(),
+  reaction: z.string().nullable(),
   reply: z.string().nullable(),
   revealedAt: instantSchema.nullable(),
   redeemedAt: instantSchema.nullable(),
@@ -74,8 +73,20 @@ export type PageState =
   | RecipientResponse
   | { access: 'not-found' | 'ended' | 'link-expired' | 'download-expired' | 'unavailable' | 'keep-entry' };
 
+const MAX_EMOJI_LENGTH = 32;
+
+function isOneGrapheme(text: string): boolean {
+  return [...new Intl.Segmenter().segment(text)].length === 1;
+}
+
+// Any one emoji, so that the reaction bar can change without the API.
+const emojiSchema = z
+  .emoji('must be an emoji')
+  .max(MAX_EMOJI_LENGTH, { abort: true })
+  .refine(isOneGrapheme, 'must be exactly 1 emoji');
+
 export const gateRequestSchema = z.object({ answer: createRequiredTextSchema(TEXT_LIMITS.secretAnswer) });
-export const reactionRequestSchema = z.object({ emoji: z.enum(REACTION_EMOJIS) });
+export const reactionRequestSchema = z.object({ emoji: emojiSchema });
 export const replyRequestSchema = z.object({ text: createRequiredTextSchema(TEXT_LIMITS.reply) });
-export const redemptionRequestSchema = z.object({ requestId: idSchema });
+export const redemptionRequestSchema = z.object({ requestId: requestIdSchema });
 export const reportRequestSchema = z.object({ reason: createRequiredTextSchema(TEXT_LIMITS.reportReason) });

@@ -4,7 +4,10 @@ import { ownerKeySchema } from './fields';
 export const recipientKeepRequestSchema = z.object({ allowed: z.boolean() });
 
 export const keepCodeRequestSchema = z.object({
-  keepCode: z.string().regex(/^[0-9A-HJKMNP-TV-Z]{20}$/, 'must be 20 characters of Crockford base32'),
+  keepCode: z
+    .string()
+    .regex(/^[0-9A-HJKMNP-TV-Za-hjkmnp-tv-z]{20}$/, 'must be 20 characters of Crockford base32')
+    .toUpperCase(),
 });
 
 export const keptCopyLinkSchema = z.object({ url: z.string() });

@@ -6,7 +6,7 @@ import {
   expiringLinkSchema,
   viewLinkRequestSchema,
 } from '@advent/domain/schemas/calendar';
-import { idSchema } from '@advent/domain/schemas/fields';
+import { requestIdSchema } from '@advent/domain/schemas/fields';
 import { z } from 'zod';
 import type { App, AppContext } from '../../app-context';
 import { formatInstant } from '../../clock';
@@ -83,7 +83,7 @@ export function registerCalendarRoutes(app: App, context: AppContext): void {
       schema: {
         ...CALENDAR_ROUTE_SCHEMA,
         operationId: 'replaceShareToken',
-        body: z.object({ requestId: idSchema }),
+        body: z.object({ requestId: requestIdSchema }),
       },
     },
     (request) =>

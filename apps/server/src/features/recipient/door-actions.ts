@@ -1,5 +1,4 @@
 // The rules of each recipient action: pure functions from a door to the change that it causes.
-import type { ReactionEmoji } from '@advent/domain/options';
 import type { ActivityEntry } from '@advent/domain/schemas/activity';
 import type { DoorContentOf, DoorType } from '@advent/domain/schemas/door';
 import { ApiError } from '../../api-error';
@@ -40,11 +39,7 @@ export function openDoor(access: RecipientAccess, door: DoorRow): DoorChange | u
   return { columns: { openedAt: access.now }, event: { kind: 'open', detail: null } };
 }
 
-export function setReaction(
-  access: RecipientAccess,
-  door: DoorRow,
-  emoji: ReactionEmoji,
-): DoorChange | undefined {
+export function setReaction(access: RecipientAccess, door: DoorRow, emoji: string): DoorChange | undefined {
   assertDoorVisible(access, door);
   if (door.reaction === emoji) return undefined;
   return { columns: { reaction: emoji, reactedAt: access.now }, event: { kind: 'react', detail: emoji } };
