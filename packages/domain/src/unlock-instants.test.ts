@@ -1,6 +1,6 @@
 import { Temporal } from '@js-temporal/polyfill';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { computeUnlockInstants, resolveLocalDateTime } from './unlock-instants';
 
 const TIME_ZONES = Intl.supportedValuesOf('timeZone');
@@ -15,6 +15,16 @@ test('moves a time in a DST gap forward', () => {
 
 test('uses the first instant of a DST overlap', () => {
   expect(resolveLocalDateTime('2027-10-31T02:30', 'Europe/Berlin')).toBe(Date.parse('2027-10-31T00:30Z'));
+});
+
+test('caches no second formatter for another spelling of a zone', () => {
+  resolveLocalDateTime('2027-01-01T00:00', 'Europe/Berlin');
+  const formatterSpy = vi.spyOn(Intl, 'DateTimeFormat');
+  onTestFinished(() => formatterSpy.mockRestore());
+
+  resolveLocalDateTime('2027-01-01T00:00', 'eUROPE/bERLIN');
+
+  expect(formatterSpy).not.toHaveBeenCalled();
 });
 
 test('preserves the local unlock time across a DST change', () => {

@@ -12,7 +12,8 @@ dayjs.extend(timezone);
  * A time in a DST gap moves forward; in an overlap, the first instant counts.
  */
 export function resolveLocalDateTime(localDateTime: string, timeZone: string): number {
-  return dayjs.tz(localDateTime, timeZone).valueOf();
+  // Zone names ignore case, and dayjs caches a formatter for each spelling without a size limit.
+  return dayjs.tz(localDateTime, timeZone.toLowerCase()).valueOf();
 }
 
 /** Returns each door's unlock instant in epoch milliseconds, door 1 first. */

@@ -6,6 +6,18 @@ async function listEvents(creatorClient: CreatorClient, afterCursor = 0) {
   return (await creatorClient.requestUrl('GET', `/api/events?afterCursor=${afterCursor}`)).body;
 }
 
+/** The first event is an open, and the others are replies. */
+async function createBacklog(eventCount: number) {
+  const { creatorClient, recipientClient } = await createSentCalendar({
+    currentDay: 1,
+    doors: { 1: QUESTION },
+  });
+  await recipientClient.openDoor(1);
+  for (let cursor = 2; cursor <= eventCount; cursor += 1)
+    await recipientClient.setReply(1, `Reply ${cursor}`);
+  return creatorClient;
+}
+
 describe('activity', () => {
   test('lists opens, reactions, replies and redemptions, newest first', async () => {
     const calendar = await createSentCalendar({ currentDay: 2, doors: { 1: COUPON, 2: QUESTION } });
@@ -75,17 +87,16 @@ describe('events', () => {
   });
 
   test('splits a backlog into pages of 100', async () => {
-    const { creatorClient, recipientClient } = await createSentCalendar({
-      currentDay: 1,
-      doors: { 1: QUESTION },
-    });
-    await recipientClient.openDoor(1);
-    await Promise.all(
-      Array.from({ length: 100 }, (_, index) => recipientClient.setReply(1, `Reply ${index}`)),
-    );
+    const creatorClient = await createBacklog(101);
 
     expect(await listEvents(creatorClient)).toMatchObject({ nextCursor: 100, hasMore: true });
     expect(await listEvents(creatorClient, 100)).toMatchObject({ nextCursor: 101, hasMore: false });
+  });
+
+  test('retains the newest 200 events of a calendar', async () => {
+    const creatorClient = await createBacklog(203);
+
+    expect((await listEvents(creatorClient)).events[0].cursor).toBe(4);
   });
 
   test('omits the events of a calendar that is past its deletion date', async () => {

@@ -3,6 +3,24 @@ import { formatInstant } from '../../clock';
 import type { Database } from '../../database/tables';
 import type { CreatorNotification } from './notification-sender';
 
+// 30 doors make about 90 events, but a reaction or reply can be replaced any number of times.
+const MAX_EVENTS_PER_CALENDAR = 200;
+
+async function deleteOldestEvents(transaction: Database, calendarId: string): Promise<void> {
+  const newestExcessCursor = transaction
+    .selectFrom('events')
+    .select('cursor')
+    .where('calendarId', '=', calendarId)
+    .orderBy('cursor', 'desc')
+    .limit(1)
+    .offset(MAX_EVENTS_PER_CALENDAR);
+  await transaction
+    .deleteFrom('events')
+    .where('calendarId', '=', calendarId)
+    .where('cursor', '<=', newestExcessCursor)
+    .execute();
+}
+
 /**
  * Increments the owner's counter in the inserting transaction. Its row lock makes cursors commit in
  * order, which a sequence would not, so a poll never skips an event.
@@ -25,6 +43,7 @@ export function insertEvent(database: Database, notification: CreatorNotificatio
       .insertInto('events')
       .values({ ...notification, ownerId: owner.id, cursor: owner.lastEventCursor })
       .execute();
+    await deleteOldestEvents(transaction, notification.calendarId);
   });
 }
 
