@@ -98,7 +98,7 @@ async function markDemoSent({ database }: DemoDependencies, calendarId: string, 
 async function openPastDoors(recipient: RecipientClient, clock: AdjustableClock): Promise<void> {
   clock.advanceTime(-OPENED_DOOR_COUNT * DAY_MS);
   for (let doorIndex = 1; doorIndex <= OPENED_DOOR_COUNT; doorIndex += 1) {
-    // A DST change can shift the clock to just before the unlock time, so it moves on first.
+    // A DST change can shift the clock to just before the unlock time, so the clock advances an hour first.
     clock.advanceTime(HOUR_MS);
     await assertSuccess(recipient.openDoor(doorIndex));
     if (doorIndex % 2 === 1)

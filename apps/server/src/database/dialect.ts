@@ -1,5 +1,5 @@
 // The only module that distinguishes SQLite from PostgreSQL.
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { PostgresDialect, sql, SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
@@ -112,6 +112,19 @@ export async function truncateWriteAheadLog({
       await sql`pragma busy_timeout = ${sql.lit(SQLITE_BUSY_TIMEOUT_MS)}`.execute(connection);
     }
   });
+}
+
+/** Opening a missing SQLite database would create it; PostgreSQL refuses the connection itself. */
+export function assertDatabaseExists({ databaseUrl, dataDirectory }: Config): void {
+  if (!databaseUrl && !existsSync(getSqlitePath(dataDirectory))) {
+    throw new Error(`DATA_DIRECTORY ${dataDirectory} has no database`);
+  }
+}
+
+export function assertBackupSupported({ databaseUrl }: Config): void {
+  if (databaseUrl) {
+    throw new Error('DATABASE_URL is set: use pg_dump and pg_restore, as described in docs/operations.md');
+  }
 }
 
 export function isDatabaseFull(error: Error & { code?: string }): boolean {

@@ -1,4 +1,5 @@
 import { Cron } from 'croner';
+import { deleteAbandonedUploads } from '../features/media/media-store';
 import { acknowledgePurchases } from '../features/purchases/acknowledge-purchases';
 import { reconcileRefunds } from '../features/purchases/reconcile-refunds';
 import { purgeExpiredData } from '../features/retention/purge-expired-data';
@@ -8,6 +9,7 @@ import type { JobContext } from './job-context';
 const JOBS = [
   { runJob: acknowledgePurchases, pattern: '* * * * *', runsAtStartup: true },
   { runJob: purgeExpiredData, pattern: '23 * * * *', runsAtStartup: true },
+  { runJob: deleteAbandonedUploads, pattern: '53 * * * *', runsAtStartup: true },
   { runJob: reconcileRefunds, pattern: '41 9 * * *', runsAtStartup: false },
 ];
 

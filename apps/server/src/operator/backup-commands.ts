@@ -1,15 +1,10 @@
 import { mkdir } from 'node:fs/promises';
+import { assertBackupSupported } from '../database/dialect';
 import { deleteExpiredBackups } from '../features/backup/backup-directory';
-import type { MediaKey } from '../features/backup/copy-media';
+import type { MediaKey } from '../features/backup/backup-queries';
 import { createBackup } from '../features/backup/create-backup';
 import { restoreBackup } from '../features/backup/restore-backup';
 import { withStorage, type Command, type CommandContext } from './command';
-
-function assertSqlite({ config }: CommandContext): void {
-  if (config.databaseUrl) {
-    throw new Error('DATABASE_URL is set: use pg_dump and pg_restore, as described in docs/operations.md');
-  }
-}
 
 function assertNoMissingMedia(missingMedia: MediaKey[]): void {
   if (missingMedia.length === 0) return;
@@ -18,7 +13,7 @@ function assertNoMissingMedia(missingMedia: MediaKey[]): void {
 }
 
 async function executeBackup(context: CommandContext, backupRoot: string): Promise<void> {
-  assertSqlite(context);
+  assertBackupSupported(context.config);
   await withStorage(context, async (storage) => {
     await mkdir(backupRoot, { recursive: true, mode: 0o700 });
     // Expiry comes first, so that a failing backup cannot extend the promised retention.
@@ -32,7 +27,7 @@ async function executeBackup(context: CommandContext, backupRoot: string): Promi
 }
 
 async function executeRestore(context: CommandContext, backupDirectory: string): Promise<void> {
-  assertSqlite(context);
+  assertBackupSupported(context.config);
   const missingMedia = await restoreBackup(backupDirectory, context.config.dataDirectory);
   context.printLine(`Restored ${backupDirectory} to ${context.config.dataDirectory}`);
   assertNoMissingMedia(missingMedia);

@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
 import type { Clock } from '../clock';
 import type { Config } from '../config';
-import { getSqlitePath } from '../database/dialect';
+import { assertDatabaseExists } from '../database/dialect';
 import { openDatabase } from '../database/open-database';
 import type { StorageContext } from '../features/retention/file-cleanup';
 
@@ -23,9 +22,7 @@ export async function withStorage(
   { config, clock }: CommandContext,
   useStorage: (storage: StorageContext) => Promise<void>,
 ): Promise<void> {
-  if (!config.databaseUrl && !existsSync(getSqlitePath(config.dataDirectory))) {
-    throw new Error(`DATA_DIRECTORY ${config.dataDirectory} has no database`);
-  }
+  assertDatabaseExists(config);
   const database = await openDatabase(config);
   try {
     await useStorage({ config, clock, database, logger: console });

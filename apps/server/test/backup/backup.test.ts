@@ -9,12 +9,8 @@ import { getMediaDirectory } from '../../src/features/media/media-paths';
 import { getSuccessBody } from '../support/test-calendars';
 import { fillAllDoorTypes } from '../support/test-media';
 import { runOperator } from '../support/test-operator';
-import {
-  createCalendarKeptByBoth,
-  deleteCalendar,
-  deleteRecipientCopy,
-  listPurchases,
-} from '../support/test-purchases';
+import { listPurchases } from '../support/test-purchases';
+import { createCalendarKeptByBoth, deleteCalendar, deleteRecipientCopy } from '../support/test-retention';
 import { createTestServer } from '../support/test-server';
 import { createTemporaryDirectory } from '../support/test-storage';
 
@@ -25,26 +21,26 @@ async function createSqliteStorage() {
   return { DATA_DIRECTORY: await createTemporaryDirectory() };
 }
 
-async function createService() {
+async function createBackupFixture() {
   const calendar = await createCalendarKeptByBoth({ storage: await createSqliteStorage() });
   const backupRoot = await createTemporaryDirectory();
   const photoKey = { calendarId: calendar.creatorClient.calendarId, id: calendar.photo.id };
   return { ...calendar, photoKey, backupRoot, backupDirectory: path.join(backupRoot, BACKUP_NAME) };
 }
 
-type Service = Awaited<ReturnType<typeof createService>>;
+type BackupFixture = Awaited<ReturnType<typeof createBackupFixture>>;
 
-function restoreInto({ server, backupDirectory }: Service, dataDirectory: string) {
+function runRestore({ server, backupDirectory }: BackupFixture, dataDirectory: string) {
   return runOperator({ ...server, config: { ...server.config, dataDirectory } }, 'restore', backupDirectory);
 }
 
-async function startRestoredServer(service: Service) {
+async function startRestoredServer(fixture: BackupFixture) {
   const storage = await createSqliteStorage();
-  await restoreInto(service, storage.DATA_DIRECTORY);
+  await runRestore(fixture, storage.DATA_DIRECTORY);
   const { app } = await createTestServer({ storage });
   return {
-    creatorClient: new CreatorClient(app, service.creatorClient.ownerKey, service.creatorClient.calendarId),
-    recipientClient: new RecipientClient(app, service.recipientClient.shareToken),
+    creatorClient: new CreatorClient(app, fixture.creatorClient.ownerKey, fixture.creatorClient.calendarId),
+    recipientClient: new RecipientClient(app, fixture.recipientClient.shareToken),
   };
 }
 
@@ -61,19 +57,19 @@ async function readOwnerData(creatorClient: CreatorClient) {
 
 describe('backup', () => {
   test('a restored server returns the same calendar, files and purchases', async () => {
-    const service = await createService();
-    await fillAllDoorTypes(service.creatorClient);
+    const fixture = await createBackupFixture();
+    await fillAllDoorTypes(fixture.creatorClient);
 
-    await runOperator(service.server, 'backup', service.backupRoot);
+    await runOperator(fixture.server, 'backup', fixture.backupRoot);
 
-    const restored = await startRestoredServer(service);
-    expect(await readOwnerData(restored.creatorClient)).toEqual(await readOwnerData(service.creatorClient));
+    const restored = await startRestoredServer(fixture);
+    expect(await readOwnerData(restored.creatorClient)).toEqual(await readOwnerData(fixture.creatorClient));
     expect((await restored.recipientClient.getCalendar()).body).toMatchObject({ keepStatus: 'kept' });
   });
 
   test('a calendar deleted between the snapshot and the media copy is restored as ended', async () => {
-    const service = await createService();
-    const { server, creatorClient, recipientClient } = service;
+    const fixture = await createBackupFixture();
+    const { server, creatorClient, recipientClient } = fixture;
     const executor = server.database.getExecutor();
     const executeQuery = executor.executeQuery.bind(executor);
     // The backup's first query takes the snapshot.
@@ -84,14 +80,14 @@ describe('backup', () => {
       return result;
     });
 
-    const { damagedMedia } = await createBackup({ ...server, logger: server.app.log }, service.backupRoot);
+    const { damagedMedia } = await createBackup({ ...server, logger: server.app.log }, fixture.backupRoot);
 
     expect(damagedMedia).toEqual([]);
-    expect((await (await startRestoredServer(service)).recipientClient.getCalendar()).statusCode).toBe(410);
+    expect((await (await startRestoredServer(fixture)).recipientClient.getCalendar()).statusCode).toBe(410);
   });
 
   test('a lost file is reported, and the backup is still created', async () => {
-    const { server, photoKey, backupRoot } = await createService();
+    const { server, photoKey, backupRoot } = await createBackupFixture();
     await rm(getMediaDirectory(server.config, photoKey), { recursive: true });
 
     await expect(runOperator(server, 'backup', backupRoot)).rejects.toThrow(photoKey.id);
@@ -99,7 +95,7 @@ describe('backup', () => {
   });
 
   test('successive backups share an unchanged file', async () => {
-    const { server, photoKey, backupRoot, backupDirectory } = await createService();
+    const { server, photoKey, backupRoot, backupDirectory } = await createBackupFixture();
     await runOperator(server, 'backup', backupRoot);
     server.clock.advanceTime(DAY_MS);
 
@@ -110,7 +106,7 @@ describe('backup', () => {
   });
 
   test('deletes expired and interrupted backups, and nothing else', async () => {
-    const { server, backupRoot } = await createService();
+    const { server, backupRoot } = await createBackupFixture();
     const deletedNames = ['backup-2026-10-22T12-00-00Z', 'backup-2026-11-18T12-00-00Z.partial'];
     const retainedNames = ['archive', 'backup-2026-10-23T12-00-00Z'];
     for (const name of [...deletedNames, ...retainedNames]) await mkdir(path.join(backupRoot, name));
@@ -121,14 +117,14 @@ describe('backup', () => {
   });
 
   test('refuses a data directory without a database', async () => {
-    const { server, backupRoot } = await createService();
+    const { server, backupRoot } = await createBackupFixture();
     const config = { ...server.config, dataDirectory: await createTemporaryDirectory() };
 
     await expect(runOperator({ ...server, config }, 'backup', backupRoot)).rejects.toThrow('has no database');
   });
 
   test("points to PostgreSQL's own tools when DATABASE_URL is set", async () => {
-    const { server, backupRoot } = await createService();
+    const { server, backupRoot } = await createBackupFixture();
     const config = { ...server.config, databaseUrl: 'postgres://database.invalid/advent' };
 
     await expect(runOperator({ ...server, config }, 'backup', backupRoot)).rejects.toThrow('pg_dump');
@@ -137,27 +133,27 @@ describe('backup', () => {
 
 describe('restore', () => {
   test('refuses to overwrite existing data', async () => {
-    const service = await createService();
-    await runOperator(service.server, 'backup', service.backupRoot);
+    const fixture = await createBackupFixture();
+    await runOperator(fixture.server, 'backup', fixture.backupRoot);
 
-    await expect(restoreInto(service, service.server.config.dataDirectory)).rejects.toThrow('must be empty');
+    await expect(runRestore(fixture, fixture.server.config.dataDirectory)).rejects.toThrow('must be empty');
   });
 
   test('refuses a directory that is not a backup', async () => {
-    const service = await createService();
+    const fixture = await createBackupFixture();
 
-    await expect(restoreInto(service, await createTemporaryDirectory())).rejects.toThrow(
+    await expect(runRestore(fixture, await createTemporaryDirectory())).rejects.toThrow(
       'not a complete backup',
     );
   });
 
   test('refuses a corrupt database and leaves the data directory empty', async () => {
-    const service = await createService();
-    await runOperator(service.server, 'backup', service.backupRoot);
-    await truncate(getSqlitePath(service.backupDirectory), 20_000);
+    const fixture = await createBackupFixture();
+    await runOperator(fixture.server, 'backup', fixture.backupRoot);
+    await truncate(getSqlitePath(fixture.backupDirectory), 20_000);
     const dataDirectory = await createTemporaryDirectory();
 
-    await expect(restoreInto(service, dataDirectory)).rejects.toThrow(/database/);
+    await expect(runRestore(fixture, dataDirectory)).rejects.toThrow(/database/);
     expect(await readdir(dataDirectory)).toEqual([]);
   });
 });

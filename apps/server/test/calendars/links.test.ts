@@ -10,6 +10,7 @@ import {
   QUESTION,
   setCurrentDay,
 } from '../support/test-calendars';
+import { createCalendarKeptByBoth } from '../support/test-retention';
 
 describe('link replacement', () => {
   test('moves the calendar to a new link and ends the old one', async () => {
@@ -41,10 +42,7 @@ describe('link replacement', () => {
   });
 
   test('is refused once the recipient keeps a copy', async () => {
-    const { creatorClient, recipientClient } = await createSentCalendar();
-    await creatorClient.requestPath('POST', '/keep', { platform: 'ios', transactionId: 'test-keep' });
-    await creatorClient.requestPath('PUT', '/recipient-keep', { allowed: true });
-    await recipientClient.requestPath('POST', '/keep', { keepCode: '0123456789ABCDEFGHJK' });
+    const { creatorClient } = await createCalendarKeptByBoth();
 
     const response = await creatorClient.requestPath('POST', '/share-token', { requestId: randomUUID() });
 

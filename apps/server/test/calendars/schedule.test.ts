@@ -94,6 +94,20 @@ test.each([
   expect(response).toMatchObject({ statusCode: 409, body: { code: 'SCHEDULE_LOCKED' } });
 });
 
+test('stays locked by an opened door when the clock is set back', async () => {
+  const { server, creatorClient, recipientClient } = await createSentCalendar({
+    currentDay: 24,
+    settings: { length: 30 },
+    doors: { 30: COUPON },
+  });
+  await recipientClient.openDoor(30);
+  server.clock.setTime('2026-11-20T12:00:00Z');
+
+  const response = await creatorClient.upsertCalendar({ ...DEFAULT_SETTINGS, length: 24 });
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: 'SCHEDULE_LOCKED' } });
+});
+
 test('shows the recipient a new title and scene after the schedule locks', async () => {
   const { creatorClient, recipientClient } = await createSentCalendar({ currentDay: 3 });
 

@@ -11,7 +11,8 @@ import { createImage } from '../support/test-media';
 import { createTestServer } from '../support/test-server';
 import { createTestStorage } from '../support/test-storage';
 
-const KILL_ROUND_COUNT = 3;
+// The number of acknowledged doors at which each round kills the server.
+const KILL_AT_COUNTS = [1, 6, 11];
 const OWNER_KEY = 'a'.repeat(32);
 
 /** Uploads and fills doors concurrently, and kills the server at the `killAtCount`th acknowledgement. */
@@ -67,28 +68,24 @@ test('SIGTERM lets a running upload finish, then exits with 0', async () => {
   expect(await exitCodePromise).toBe(0);
 });
 
-test(
-  'SIGKILL loses no acknowledged write and leaves no partial file visible',
-  async () => {
-    const storage = await createTestStorage();
-    const rounds = [];
-    for (let round = 0; round < KILL_ROUND_COUNT; round += 1) {
-      rounds.push(await writeUntilKilled(await startServerProcess(storage), 1 + ((round * 5) % 16)));
-    }
+test('SIGKILL loses no acknowledged write and leaves no partial file visible', async () => {
+  const storage = await createTestStorage();
+  const rounds = [];
+  for (const killAtCount of KILL_AT_COUNTS) {
+    rounds.push(await writeUntilKilled(await startServerProcess(storage), killAtCount));
+  }
 
-    const { app } = await createTestServer({ storage });
-    for (const { calendarId, mediaIds, doorIndexes } of rounds) {
-      const creatorClient = new CreatorClient(app, OWNER_KEY, calendarId);
-      const { media, doors } = (await creatorClient.getCalendar()).body;
-      expect(media.map(({ id }) => id)).toEqual(expect.arrayContaining(mediaIds));
-      expect(doors.filter((door) => door.content).map((door) => door.index)).toEqual(
-        expect.arrayContaining(doorIndexes),
-      );
-      for (const url of media.flatMap(({ url }) => [url, `${url}?size=medium`, `${url}?size=thumbnail`])) {
-        const { bytes } = await creatorClient.requestUrl('GET', url);
-        await expect(sharp(bytes).raw().toBuffer()).resolves.toBeInstanceOf(Buffer);
-      }
+  const { app } = await createTestServer({ storage });
+  for (const { calendarId, mediaIds, doorIndexes } of rounds) {
+    const creatorClient = new CreatorClient(app, OWNER_KEY, calendarId);
+    const { media, doors } = (await creatorClient.getCalendar()).body;
+    expect(media.map(({ id }) => id)).toEqual(expect.arrayContaining(mediaIds));
+    expect(doors.filter((door) => door.content).map((door) => door.index)).toEqual(
+      expect.arrayContaining(doorIndexes),
+    );
+    for (const url of media.flatMap(({ url }) => [url, `${url}?size=medium`, `${url}?size=thumbnail`])) {
+      const { bytes } = await creatorClient.requestUrl('GET', url);
+      await expect(sharp(bytes).raw().toBuffer()).resolves.toBeInstanceOf(Buffer);
     }
-  },
-  KILL_ROUND_COUNT * 30_000,
-);
+  }
+}, 90_000);

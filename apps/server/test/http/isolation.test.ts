@@ -8,6 +8,8 @@ import {
 } from '../support/api-operations';
 import { createSentCalendar, createViewClient } from '../support/test-calendars';
 import { fillAllDoorTypes } from '../support/test-media';
+import { keepCalendar } from '../support/test-purchases';
+import { setRecipientKeepAllowed } from '../support/test-retention';
 import type { TestServer } from '../support/test-server';
 
 const MARKER = 'private-marker';
@@ -125,8 +127,8 @@ test("no route passes the gate with another calendar's cookie", async () => {
 
 test.each(['preview', 'album'])('no route changes a calendar through its %s link', async (view) => {
   const { server, creatorClient, values } = await createPrivateCalendar();
-  await creatorClient.requestPath('POST', '/keep', { platform: 'ios', transactionId: 'test-keep' });
-  await creatorClient.requestPath('PUT', '/recipient-keep', { allowed: true });
+  await keepCalendar(creatorClient);
+  await setRecipientKeepAllowed(creatorClient, true);
   const { shareToken } = await createViewClient(server, creatorClient, view);
   const rowsBefore = await readCalendarRows(server, values.calendarId);
 

@@ -7,7 +7,8 @@ import {
   getSuccessBody,
   setCurrentDay,
 } from '../support/test-calendars';
-import { createPhotoCalendar, keepCalendar, listPurchases } from '../support/test-purchases';
+import { keepCalendar, listPurchases } from '../support/test-purchases';
+import { createPhotoCalendar } from '../support/test-retention';
 
 function adoptOwner(newInstallClient: CreatorClient, recoveredOwnerKey: string) {
   return newInstallClient.requestUrl('POST', '/api/owner/adoption', { recoveredOwnerKey });

@@ -3,13 +3,8 @@ import { CreatorClient } from '../../dev/api-clients';
 import { hashSecret } from '../../src/security/hash';
 import { findFilesContaining, findTablesContaining, hasCalendarDirectory } from '../support/stored-data';
 import { createDraftCalendar, createSentCalendar } from '../support/test-calendars';
-import {
-  createCalendarKeptByBoth,
-  createKeepableCalendar,
-  deleteCalendar,
-  keepCalendar,
-  listPurchases,
-} from '../support/test-purchases';
+import { keepCalendar, listPurchases } from '../support/test-purchases';
+import { createCalendarKeptByBoth, createKeepableCalendar, deleteCalendar } from '../support/test-retention';
 
 async function deleteOwnerData(creatorClient: CreatorClient) {
   expect((await creatorClient.requestUrl('DELETE', '/api/owner')).statusCode).toBe(204);

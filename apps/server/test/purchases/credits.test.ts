@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import type { CreatorClient } from '../../dev/api-clients';
+import { CreatorClient } from '../../dev/api-clients';
 import { COUPON, createDraftCalendar, createSentCalendar } from '../support/test-calendars';
-import { deleteCalendar, keepCalendar, listPurchases, recordPurchase } from '../support/test-purchases';
+import { keepCalendar, listPurchases, recordPurchase } from '../support/test-purchases';
+import { deleteCalendar } from '../support/test-retention';
 
 function sendWithCredit(creatorClient: CreatorClient) {
   return creatorClient.requestPath('POST', '/send', { useCredit: true });
@@ -10,15 +11,17 @@ function sendWithCredit(creatorClient: CreatorClient) {
 /** The credit is transaction `test-credit`, bought for the empty draft of `emptyDraftClient`. */
 async function createOwnerWithCredit() {
   const { server, creatorClient: emptyDraftClient } = await createDraftCalendar({ doors: {} });
-  const refusal = await emptyDraftClient.sendCalendar('test-credit');
+  await emptyDraftClient.sendCalendar('test-credit');
   const { creatorClient } = await createDraftCalendar({ server, ownerKey: emptyDraftClient.ownerKey });
-  return { server, creatorClient, emptyDraftClient, refusal };
+  return { server, creatorClient, emptyDraftClient };
 }
 
 test('a payment for an empty calendar is refused and becomes a credit', async () => {
-  const { creatorClient, refusal } = await createOwnerWithCredit();
+  const { creatorClient } = await createDraftCalendar({ doors: {} });
 
-  expect(refusal).toMatchObject({ statusCode: 409, body: { code: 'CALENDAR_EMPTY' } });
+  const response = await creatorClient.sendCalendar();
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: 'CALENDAR_EMPTY' } });
   expect((await listPurchases(creatorClient)).creditCounts).toEqual({ send: 1, keep: 0 });
 });
 
@@ -115,6 +118,44 @@ test("a credit does not pay for another owner's calendar", async () => {
   const response = await sendWithCredit(otherOwner.creatorClient);
 
   expect(response.body).toMatchObject({ code: 'NO_CREDIT' });
+});
+
+test("a transaction that another install recorded first still sends its owner's calendar", async () => {
+  const { server, creatorClient } = await createDraftCalendar();
+  const otherInstallClient = new CreatorClient(server.app, undefined, creatorClient.calendarId);
+  await recordPurchase(otherInstallClient, 'send', 'test-1');
+
+  const response = await creatorClient.sendCalendar('test-1');
+
+  expect(response.body).toMatchObject({ status: 'sent' });
+  expect((await listPurchases(otherInstallClient)).creditCounts.send).toBe(0);
+});
+
+test('a credit that two owners use concurrently sends one calendar', async () => {
+  const { server, creatorClient } = await createDraftCalendar();
+  const { creatorClient: otherOwnerClient } = await createDraftCalendar({ server });
+  const otherInstallClient = new CreatorClient(
+    server.app,
+    otherOwnerClient.ownerKey,
+    creatorClient.calendarId,
+  );
+  await recordPurchase(otherInstallClient, 'send', 'test-1');
+
+  const responses = await Promise.all([
+    creatorClient.sendCalendar('test-1'),
+    sendWithCredit(otherOwnerClient),
+  ]);
+
+  expect(responses.filter((response) => response.statusCode === 200)).toHaveLength(1);
+});
+
+test("a credit cannot be taken by an owner who does not have the transaction's calendar", async () => {
+  const { server, emptyDraftClient } = await createOwnerWithCredit();
+  const otherOwnerClient = new CreatorClient(server.app, undefined, emptyDraftClient.calendarId);
+
+  const response = await recordPurchase(otherOwnerClient, 'send', 'test-credit');
+
+  expect(response.body).toMatchObject({ code: 'PURCHASE_ALREADY_USED' });
 });
 
 test('deleting a sent calendar does not return its payment as a credit', async () => {

@@ -3,15 +3,13 @@ import { FakePurchaseVerifier } from '../../dev/fake-purchase-verifier';
 import { reconcileRefunds } from '../../src/features/purchases/reconcile-refunds';
 import { createDraftCalendar, createSentCalendar, setCurrentDay } from '../support/test-calendars';
 import { runJob } from '../support/test-jobs';
+import { keepCalendar, listPurchases, recordPurchase } from '../support/test-purchases';
 import {
   createCalendarKeptByBoth,
   createKeepableCalendar,
   deleteCalendar,
-  keepCalendar,
   keepRecipientCopy,
-  listPurchases,
-  recordPurchase,
-} from '../support/test-purchases';
+} from '../support/test-retention';
 
 /** Returns server options whose store reports `transactionId` as refunded. */
 function createRefundOptions(transactionId: string) {

@@ -3,7 +3,7 @@ import type { RecipientClient } from '../../dev/api-clients';
 import { hasCalendarDirectory } from '../support/stored-data';
 import { createSentCalendar, createViewClient } from '../support/test-calendars';
 import { runOperator } from '../support/test-operator';
-import { createCalendarKeptByBoth } from '../support/test-purchases';
+import { createCalendarKeptByBoth } from '../support/test-retention';
 import { createTestServer } from '../support/test-server';
 
 async function reportCalendar(recipientClient: RecipientClient, reason = 'Unwanted') {

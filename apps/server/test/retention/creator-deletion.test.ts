@@ -13,7 +13,7 @@ import {
   createKeepableCalendar,
   deleteCalendar,
   keepRecipientCopy,
-} from '../support/test-purchases';
+} from '../support/test-retention';
 
 const MARKER = 'PrivateMarker';
 

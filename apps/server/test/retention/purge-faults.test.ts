@@ -3,7 +3,8 @@ import { getCalendarDirectory } from '../../src/features/media/media-paths';
 import { purgeExpiredData } from '../../src/features/retention/purge-expired-data';
 import { findTablesContaining, hasCalendarDirectory } from '../support/stored-data';
 import { runJob } from '../support/test-jobs';
-import { createPhotoCalendar, deleteCalendar, keepCalendar } from '../support/test-purchases';
+import { keepCalendar } from '../support/test-purchases';
+import { createPhotoCalendar, deleteCalendar } from '../support/test-retention';
 import { createTestServer, type TestServer } from '../support/test-server';
 
 const PURGE_TIME = '2027-01-23T00:00:00Z';

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { startServerProcess } from '../support/server-process';
 import { findTablesContaining, hasCalendarDirectory } from '../support/stored-data';
-import { createKeepableCalendar, createPhotoCalendar } from '../support/test-purchases';
+import { createKeepableCalendar, createPhotoCalendar } from '../support/test-retention';
 
 const EXPIRED_CALENDAR_COUNT = 30;
 

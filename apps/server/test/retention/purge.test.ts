@@ -8,15 +8,15 @@ import { findFilesContaining, findTablesContaining, hasCalendarDirectory } from 
 import { COUPON, createDraftCalendar, DEFAULT_SETTINGS } from '../support/test-calendars';
 import { runJob } from '../support/test-jobs';
 import { uploadPhoto } from '../support/test-media';
-import { createKeepableCalendar, createPhotoCalendar, deleteCalendar } from '../support/test-purchases';
+import { createKeepableCalendar, createPhotoCalendar, deleteCalendar } from '../support/test-retention';
 import type { TestServer } from '../support/test-server';
 
-function purgeAt(server: TestServer, instant: string) {
+function runPurgeAt(server: TestServer, instant: string) {
   server.clock.setTime(instant);
   return runJob(server, purgeExpiredData);
 }
 
-function purgeAfter(server: TestServer, durationMs: number) {
+function runPurgeAfter(server: TestServer, durationMs: number) {
   server.clock.advanceTime(durationMs);
   return runJob(server, purgeExpiredData);
 }
@@ -41,7 +41,7 @@ describe('sent calendars', () => {
   test('a calendar remains until its purge time', async () => {
     const { server, recipientClient } = await createPhotoCalendar();
 
-    await purgeAt(server, '2027-01-22T23:59:59.999Z');
+    await runPurgeAt(server, '2027-01-22T23:59:59.999Z');
 
     expect((await recipientClient.getCalendar()).statusCode).toBe(200);
   });
@@ -50,7 +50,7 @@ describe('sent calendars', () => {
     const { server, creatorClient } = await createPhotoCalendar();
     await writeCachedPdf(server, creatorClient.calendarId);
 
-    await purgeAt(server, '2027-01-23T00:00:00Z');
+    await runPurgeAt(server, '2027-01-23T00:00:00Z');
 
     expect(await findTablesContaining(server, 'Our December')).toEqual([]);
     expect(await findFilesContaining(server, 'Our December')).toEqual([]);
@@ -60,8 +60,8 @@ describe('sent calendars', () => {
   test('only the ledger and a tombstone remain', async () => {
     const { server, creatorClient } = await createPhotoCalendar();
 
-    await purgeAt(server, '2027-01-23T00:00:00Z');
-    await purgeAfter(server, HOUR_MS);
+    await runPurgeAt(server, '2027-01-23T00:00:00Z');
+    await runPurgeAfter(server, HOUR_MS);
 
     expect(await findTablesContaining(server, creatorClient.calendarId)).toEqual(['purchases', 'tombstones']);
   });
@@ -71,7 +71,7 @@ describe('sent calendars', () => {
     await deleteCalendar(creatorClient);
     await writeCachedPdf(server, creatorClient.calendarId);
 
-    await purgeAfter(server, HOUR_MS);
+    await runPurgeAfter(server, HOUR_MS);
 
     expect(hasCalendarDirectory(server, creatorClient.calendarId)).toBe(false);
   });
@@ -79,7 +79,7 @@ describe('sent calendars', () => {
   test('a kept calendar and its media are never purged', async () => {
     const { server, creatorClient, photo } = await createKeepableCalendar();
 
-    await purgeAt(server, '2046-12-01T00:00:00Z');
+    await runPurgeAt(server, '2046-12-01T00:00:00Z');
 
     expect((await creatorClient.requestUrl('GET', photo.url)).statusCode).toBe(200);
   });
@@ -90,7 +90,7 @@ describe('idle drafts', () => {
     const { server, creatorClient } = await createDraftCalendar();
     await uploadPhoto(creatorClient);
 
-    await purgeAfter(server, 180 * DAY_MS);
+    await runPurgeAfter(server, 180 * DAY_MS);
 
     expect((await creatorClient.getCalendar()).statusCode).toBe(404);
     expect(hasCalendarDirectory(server, creatorClient.calendarId)).toBe(false);
@@ -101,18 +101,18 @@ describe('idle drafts', () => {
     server.clock.advanceTime(DAY_MS);
     await creatorClient.upsertDoor(2, COUPON);
 
-    await purgeAfter(server, 179 * DAY_MS);
+    await runPurgeAfter(server, 179 * DAY_MS);
 
     expect((await creatorClient.getCalendar()).statusCode).toBe(200);
   });
 
   test('a draft that is uploaded again retains its new media', async () => {
     const { server, creatorClient } = await createDraftCalendar();
-    await purgeAfter(server, 180 * DAY_MS);
+    await runPurgeAfter(server, 180 * DAY_MS);
     await creatorClient.upsertCalendar(DEFAULT_SETTINGS);
     const photo = await uploadPhoto(creatorClient);
 
-    await purgeAfter(server, HOUR_MS);
+    await runPurgeAfter(server, HOUR_MS);
 
     expect((await creatorClient.requestUrl('GET', photo.url)).statusCode).toBe(200);
   });
@@ -124,7 +124,7 @@ describe('unreferenced media', () => {
     const unusedPhoto = await uploadPhoto(creatorClient);
     await writeCachedPdf(server, creatorClient.calendarId);
 
-    await purgeAfter(server, 7 * DAY_MS);
+    await runPurgeAfter(server, 7 * DAY_MS);
 
     expect((await creatorClient.requestUrl('GET', unusedPhoto.url)).statusCode).toBe(404);
     const remainingNames = await readdir(getCalendarDirectory(server.config, creatorClient.calendarId));
@@ -136,7 +136,7 @@ describe('unreferenced media', () => {
     server.clock.advanceTime(5 * DAY_MS);
     await creatorClient.upsertDoor(2, COUPON);
 
-    await purgeAfter(server, 6 * DAY_MS);
+    await runPurgeAfter(server, 6 * DAY_MS);
 
     expect((await creatorClient.requestUrl('GET', photo.url)).statusCode).toBe(200);
   });

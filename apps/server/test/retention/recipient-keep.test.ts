@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { RecipientClient } from '../../dev/api-clients';
 import { findTablesContaining, hasCalendarDirectory } from '../support/stored-data';
 import { createSentCalendar, createViewClient, getSuccessBody } from '../support/test-calendars';
+import { keepCalendar } from '../support/test-purchases';
 import {
   accessKeptCopy,
   createCalendarKeptByBoth,
@@ -9,11 +10,10 @@ import {
   deleteCalendar,
   deleteRecipientCopy,
   KEEP_CODE,
-  keepCalendar,
   keepRecipientCopy,
   OTHER_KEEP_CODE,
   setRecipientKeepAllowed,
-} from '../support/test-purchases';
+} from '../support/test-retention';
 
 describe('permission', () => {
   test('requires the keep purchase', async () => {

@@ -8,14 +8,14 @@ import { findFilesContaining, findTablesContaining, hasCalendarDirectory } from 
 import { createDraftCalendar, getSuccessBody } from '../support/test-calendars';
 import { runJob } from '../support/test-jobs';
 import { uploadPhoto } from '../support/test-media';
+import { keepCalendar } from '../support/test-purchases';
 import {
   accessKeptCopy,
   deleteCalendar,
   deleteRecipientCopy,
-  keepCalendar,
   keepRecipientCopy,
   setRecipientKeepAllowed,
-} from '../support/test-purchases';
+} from '../support/test-retention';
 import { createTestServer, type TestServer } from '../support/test-server';
 import { RetentionModel } from './retention-model';
 

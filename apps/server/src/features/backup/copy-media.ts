@@ -2,11 +2,10 @@ import { existsSync } from 'node:fs';
 import { copyFile, link, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { IMAGE_VARIANT_WIDTHS, type ImageSize } from '@advent/domain/options';
-import type { Database, MediaRow } from '../../database/tables';
+import type { Database } from '../../database/tables';
 import { getMediaDirectory, getMediaFileName } from '../media/media-paths';
 import { flushToDisk } from '../media/media-store';
-
-export type MediaKey = Pick<MediaRow, 'calendarId' | 'id' | 'kind'>;
+import { listMediaKeys, type MediaKey } from './backup-queries';
 
 /** Each value is a data directory or a backup, which have the same layout. */
 interface CopyDirectories {
@@ -38,7 +37,7 @@ async function copyMediaFile(
 /** Copies the files of every media row in `database`, and returns the media whose files are missing. */
 export async function copyMedia(database: Database, directories: CopyDirectories): Promise<MediaKey[]> {
   const missingMedia = [];
-  for (const media of await database.selectFrom('media').select(['calendarId', 'id', 'kind']).execute()) {
+  for (const media of await listMediaKeys(database)) {
     try {
       for (const filePath of listFilePaths(directories.source, media))
         await copyMediaFile(filePath, directories);

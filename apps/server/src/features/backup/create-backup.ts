@@ -1,6 +1,5 @@
 import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { getSqlitePath } from '../../database/dialect';
 import { openDatabase } from '../../database/open-database';
 import type { Database } from '../../database/tables';
@@ -10,7 +9,8 @@ import { flushToDisk } from '../media/media-store';
 import type { StorageContext } from '../retention/file-cleanup';
 import { purgeCalendarRows } from '../retention/purge-calendar';
 import { findLatestBackup, getBackupName, PARTIAL_SUFFIX } from './backup-directory';
-import { copyMedia, type MediaKey } from './copy-media';
+import { deleteMediaRow, writeSnapshot, type MediaKey } from './backup-queries';
+import { copyMedia } from './copy-media';
 
 export interface BackupResult {
   directory: string;
@@ -24,11 +24,7 @@ async function replayDeletion(context: StorageContext, snapshot: Database, media
   if (calendar && (await hasCalendarTombstone(context.database, calendar.id))) {
     await purgeCalendarRows(snapshot, calendar, context.clock.getTime());
   }
-  await snapshot
-    .deleteFrom('media')
-    .where('calendarId', '=', media.calendarId)
-    .where('id', '=', media.id)
-    .execute();
+  await deleteMediaRow(snapshot, media);
 }
 
 async function addMedia(
@@ -63,7 +59,7 @@ export async function createBackup(context: StorageContext, backupRoot: string):
   const partialDirectory = directory + PARTIAL_SUFFIX;
   await mkdir(partialDirectory, { mode: 0o700 });
 
-  await sql`vacuum into ${getSqlitePath(partialDirectory)}`.execute(context.database);
+  await writeSnapshot(context.database, getSqlitePath(partialDirectory));
   const damagedMedia = await addMedia(context, partialDirectory, await findLatestBackup(backupRoot));
 
   await flushToDisk(getSqlitePath(partialDirectory));

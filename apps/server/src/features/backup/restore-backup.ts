@@ -1,19 +1,12 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { getSqlitePath } from '../../database/dialect';
 import { openDatabase } from '../../database/open-database';
-import type { Database } from '../../database/tables';
 import { flushToDisk } from '../media/media-store';
 import { PARTIAL_SUFFIX } from './backup-directory';
-import { copyMedia, type MediaKey } from './copy-media';
-
-async function assertIntegrity(database: Database): Promise<void> {
-  const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(database);
-  const result = rows[0]?.integrity_check;
-  if (result !== 'ok') throw new Error(`the backup's database failed its integrity check: ${String(result)}`);
-}
+import { assertIntegrity, type MediaKey } from './backup-queries';
+import { copyMedia } from './copy-media';
 
 async function restoreMedia(stagingDirectory: string, source: string, target: string): Promise<MediaKey[]> {
   const database = await openDatabase({ dataDirectory: stagingDirectory, databaseUrl: undefined });

@@ -28,17 +28,6 @@ export function lockCalendar(transaction: Database, calendarId: string): Promise
     .executeTakeFirst();
 }
 
-/** Creates the owner if needed. To avoid deadlocks, lock an owner before any of its calendars. */
-export async function lockOwner(transaction: Database, ownerId: string, now: number): Promise<void> {
-  await transaction
-    .insertInto('owners')
-    .values({ id: ownerId, createdAt: now })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((builder) => ({ createdAt: builder.ref('owners.createdAt') })),
-    )
-    .execute();
-}
-
 /** Returns undefined if the id is taken. */
 export function insertCalendar(
   transaction: Database,

@@ -1,6 +1,5 @@
 import { MEDIA_KINDS, type ImageSize } from '@advent/domain/options';
 import { mediaSchema } from '@advent/domain/schemas/media';
-import { Cron } from 'croner';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../../api-error';
@@ -13,7 +12,6 @@ import { getRecipientAccess } from '../recipient/recipient-access';
 import { describeMedia, getCreatorMediaBasePath } from './describe-media';
 import { getMediaDirectory, getMediaFileName } from './media-paths';
 import { findMedia } from './media-queries';
-import { deleteAbandonedUploads } from './media-store';
 import { uploadMedia } from './upload-media';
 
 const CREATOR_MEDIA_PATH = '/api/calendars/:calendarId/media/:mediaId';
@@ -43,7 +41,7 @@ function registerUploadRoute(scope: App, context: AppContext): void {
 }
 
 export async function registerMediaRoutes(app: App, context: AppContext): Promise<void> {
-  const { config, database, logger } = context;
+  const { config, database } = context;
 
   function sendMedia(reply: FastifyReply, media: MediaRow | undefined, size?: ImageSize): FastifyReply {
     if (!media) throw new ApiError('MEDIA_NOT_FOUND', 'mediaId does not exist or is not visible');
@@ -95,18 +93,4 @@ export async function registerMediaRoutes(app: App, context: AppContext): Promis
       );
     },
   );
-
-  const cleanupJob = new Cron(
-    '@hourly',
-    {
-      unref: true,
-      catch: (error) => {
-        logger.error({ err: error }, 'deleting abandoned uploads failed');
-      },
-    },
-    () => deleteAbandonedUploads(config),
-  );
-  app.addHook('onClose', () => {
-    cleanupJob.stop();
-  });
 }

@@ -58,7 +58,7 @@ export async function publishStagedFiles(
 }
 
 /** Deletes staging directories left by a killed process. Recent ones may belong to another host. */
-export async function deleteAbandonedUploads(config: Config): Promise<void> {
+export async function deleteAbandonedUploads({ config }: { config: Config }): Promise<void> {
   const stagingRoot = getStagingRootDirectory(config);
   await mkdir(stagingRoot, { recursive: true });
   for (const name of await readdir(stagingRoot)) {

@@ -25,8 +25,8 @@ const MAX_WAITING_UPLOAD_COUNT = 100;
 // Decoded pixels dominate the process's memory, so all requests share one bounded queue.
 const processingQueue = new PQueue({ concurrency: 2 });
 
-/** Returns the stored media if the upload is a retry. Throws if the calendar has no room for new media. */
-async function checkUpload(
+/** Returns the stored media if the upload is a retry. Throws if new media would exceed `maxMediaCount`. */
+async function findRetriedUpload(
   database: Database,
   { calendarId, mediaId }: UploadRequest['params'],
   maxMediaCount: number,
@@ -64,14 +64,14 @@ export async function uploadMedia(context: AppContext, request: UploadRequest): 
   const { config, database } = context;
   const { params, query } = request;
   await getOwnedCalendar(context, request);
-  const storedMedia = await checkUpload(database, params, config.limits.mediaPerCalendar);
+  const storedMedia = await findRetriedUpload(database, params, config.limits.mediaPerCalendar);
   if (storedMedia) return storedMedia;
 
   return withStagingDirectory(config, async (stagingDirectory) => {
     const properties = await stageUpload(request, stagingDirectory);
     // The calendar can be deleted or filled during the upload, so both checks repeat under its lock.
     return writeOwnedCalendar(context, request, async (transaction, calendar, now) => {
-      const concurrentMedia = await checkUpload(transaction, params, config.limits.mediaPerCalendar);
+      const concurrentMedia = await findRetriedUpload(transaction, params, config.limits.mediaPerCalendar);
       if (concurrentMedia) return concurrentMedia;
       const media = {
         ...properties,

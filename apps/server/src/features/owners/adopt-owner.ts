@@ -1,7 +1,6 @@
 import { ApiError } from '../../api-error';
 import type { AppContext } from '../../app-context';
-import { lockOwner } from '../calendars/calendar-queries';
-import { deleteOwner, isKnownOwner, transferOwnerData } from './owner-queries';
+import { deleteOwner, isKnownOwner, lockOwner, transferOwnerData } from './owner-queries';
 
 /** Moves the calendars and purchases of `currentOwnerId` to `recoveredOwnerId` in one transaction. */
 export async function adoptOwner(

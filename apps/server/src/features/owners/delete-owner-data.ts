@@ -1,8 +1,8 @@
 import type { AppContext } from '../../app-context';
-import { listOwnerCalendars, lockCalendar, lockOwner } from '../calendars/calendar-queries';
+import { listOwnerCalendars, lockCalendar } from '../calendars/calendar-queries';
 import { deleteCreatorCopy } from '../retention/creator-deletion';
 import { erasePurgedFiles } from '../retention/purge-calendar';
-import { deleteOwner } from './owner-queries';
+import { deleteOwner, lockOwner } from './owner-queries';
 
 /** Leaves only the purchase ledger, tombstones, and the copies that recipients have already kept. */
 export async function deleteOwnerData(context: AppContext, ownerId: string): Promise<void> {

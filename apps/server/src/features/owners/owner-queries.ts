@@ -1,5 +1,16 @@
 import type { Database } from '../../database/tables';
 
+/** Creates the owner if needed. To avoid deadlocks, lock an owner before any of its calendars. */
+export async function lockOwner(transaction: Database, ownerId: string, now: number): Promise<void> {
+  await transaction
+    .insertInto('owners')
+    .values({ id: ownerId, createdAt: now })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((builder) => ({ createdAt: builder.ref('owners.createdAt') })),
+    )
+    .execute();
+}
+
 /** The ledger outlives the owner row, so a purchase alone makes a recovery code valid. */
 export async function isKnownOwner(database: Database, ownerId: string): Promise<boolean> {
   const row = await database

@@ -1,10 +1,9 @@
 import type { CreatorCalendar } from '@advent/domain/schemas/calendar';
-import type { PurchaseList, RecordPurchaseResult } from '@advent/domain/schemas/purchase';
+import type { RecordPurchaseResult } from '@advent/domain/schemas/purchase';
 import { ApiError } from '../../api-error';
 import type { AppContext } from '../../app-context';
-import { formatInstant } from '../../clock';
 import { loadCreatorCalendar } from '../calendars/creator-calendar';
-import { findPurchase, listOwnerPurchases, selectCredits } from './purchase-queries';
+import { findPurchase } from './purchase-queries';
 import type { PurchaseClaim } from './purchase-verifier';
 import { recordTransaction } from './record-transaction';
 import { spendCredit, type Order } from './spend-credit';
@@ -34,19 +33,4 @@ export async function recordPurchase(
   }
   const purchase = await findPurchase(context.database, claim);
   return { outcome: purchase?.calendarId === calendarId ? 'applied' : 'credited' };
-}
-
-export async function listPurchases({ database }: AppContext, ownerId: string): Promise<PurchaseList> {
-  const purchases = await listOwnerPurchases(database, ownerId);
-  return {
-    purchases: purchases.map(({ product, calendarId, purchasedAt }) => ({
-      product,
-      calendarId,
-      purchasedAt: formatInstant(purchasedAt),
-    })),
-    creditCounts: {
-      send: selectCredits(purchases, 'send').length,
-      keep: selectCredits(purchases, 'keep').length,
-    },
-  };
 }

@@ -1,6 +1,6 @@
 import type { Product } from '@advent/domain/options';
 import type { StoreTransaction } from '@advent/domain/schemas/purchase';
-import type { Insertable, Updateable } from 'kysely';
+import type { Insertable, Updateable, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { Database, PurchaseRow, Tables } from '../../database/tables';
 import type { Platform } from './purchase-verifier';
 
@@ -32,18 +32,36 @@ export async function insertPurchase(
     .executeTakeFirstOrThrow();
 }
 
+function buildUnrefundedUpdate(
+  database: Database,
+  { platform, transactionId }: StoreTransaction,
+): UpdateQueryBuilder<Tables, 'purchases', 'purchases', UpdateResult> {
+  return database
+    .updateTable('purchases')
+    .where('platform', '=', platform)
+    .where('transactionId', '=', transactionId)
+    .where('refundedAt', 'is', null);
+}
+
 /** Returns undefined, and changes nothing, if the purchase is refunded. */
 export function updateUnrefundedPurchase(
   database: Database,
-  { platform, transactionId }: StoreTransaction,
+  purchase: StoreTransaction,
   changes: Updateable<Tables['purchases']>,
 ): Promise<PurchaseRow | undefined> {
-  return database
-    .updateTable('purchases')
+  return buildUnrefundedUpdate(database, purchase).set(changes).returningAll().executeTakeFirst();
+}
+
+/** Returns undefined, and changes nothing, if `credit` is now spent, refunded or another owner's. */
+export function updateCredit(
+  database: Database,
+  credit: PurchaseRow,
+  changes: Updateable<Tables['purchases']>,
+): Promise<PurchaseRow | undefined> {
+  return buildUnrefundedUpdate(database, credit)
+    .where('ownerId', '=', credit.ownerId)
+    .where('calendarId', 'is', null)
     .set(changes)
-    .where('platform', '=', platform)
-    .where('transactionId', '=', transactionId)
-    .where('refundedAt', 'is', null)
     .returningAll()
     .executeTakeFirst();
 }

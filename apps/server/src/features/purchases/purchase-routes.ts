@@ -8,7 +8,8 @@ import {
 import type { App, AppContext } from '../../app-context';
 import { CALENDAR_ROUTE_SCHEMA } from '../calendars/calendar-routes';
 import { getOwnerId, OWNER_SECURITY } from '../calendars/owner-access';
-import { listPurchases, purchaseProduct, recordPurchase } from './purchase-product';
+import { listPurchases } from './list-purchases';
+import { purchaseProduct, recordPurchase } from './purchase-product';
 
 export function registerPurchaseRoutes(app: App, context: AppContext): void {
   for (const product of PRODUCTS) {

@@ -3,10 +3,11 @@ import type { Payment } from '@advent/domain/schemas/purchase';
 import { ApiError } from '../../api-error';
 import type { AppContext } from '../../app-context';
 import type { CalendarRow, Database, PurchaseRow } from '../../database/tables';
-import { lockCalendar, lockOwner } from '../calendars/calendar-queries';
+import { lockCalendar } from '../calendars/calendar-queries';
 import { authorizeOwner } from '../calendars/owner-access';
+import { lockOwner } from '../owners/owner-queries';
 import { hasProduct, PRODUCT_DELIVERIES } from './products';
-import { listOwnerPurchases, selectCredits, updateUnrefundedPurchase } from './purchase-queries';
+import { listOwnerPurchases, selectCredits, updateCredit } from './purchase-queries';
 
 export interface Order {
   ownerId: string;
@@ -40,8 +41,8 @@ export function spendCredit({ database, clock }: AppContext, order: Order): Prom
     if (hasProduct(calendar, product)) return calendar;
 
     const credit = await getCredit(transaction, order);
-    const spentCredit = await updateUnrefundedPurchase(transaction, credit, { calendarId });
-    if (!spentCredit) throw new ApiError('PURCHASE_INVALID', 'the credit was refunded');
+    const spentCredit = await updateCredit(transaction, credit, { calendarId });
+    if (!spentCredit) throw new ApiError('NO_CREDIT', 'the credit was refunded or moved to another owner');
     return PRODUCT_DELIVERIES[product](transaction, calendar, now);
   });
 }

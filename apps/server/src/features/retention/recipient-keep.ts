@@ -5,7 +5,8 @@ import { hashSecret } from '../../security/hash';
 import { updateCalendar } from '../calendars/calendar-queries';
 import { isPastPurgeTime } from '../calendars/calendar-state';
 import { createShareToken } from '../calendars/share-token';
-import { writeSharedCalendar, type RecipientAccess } from '../recipient/recipient-access';
+import { resolveLink, writeSharedCalendar, type RecipientAccess } from '../recipient/recipient-access';
+import { hasShareTokenTombstone } from '../recipient/recipient-queries';
 import { erasePurgedFiles, purgeCalendarRows } from './purge-calendar';
 import { findCalendarByKeepCode, insertTombstone } from './retention-queries';
 
@@ -72,11 +73,14 @@ async function endRecipientAccess(transaction: Database, calendar: CalendarRow):
   });
 }
 
+/** Succeeds without a change if the link has a tombstone, which makes a retry safe. */
 export async function deleteRecipientCopy(
   context: AppContext,
-  access: RecipientAccess,
+  shareToken: string,
   keepCode: string,
 ): Promise<void> {
+  if (await hasShareTokenTombstone(context.database, shareToken)) return;
+  const access = await resolveLink(context, shareToken);
   const wasPurged = await writeSharedCalendar(context, access, async (transaction, { calendar, now }) => {
     if (calendar.keepCodeHash !== hashSecret(keepCode)) {
       throw new ApiError('KEEP_CODE_WRONG', 'keepCode is not the one that kept this calendar');

@@ -11,9 +11,8 @@ import { CALENDAR_ROUTE_SCHEMA } from '../calendars/calendar-routes';
 import { editCalendar } from '../calendars/edit-calendar';
 import { getOwnerId, OWNER_SECURITY } from '../calendars/owner-access';
 import { setGateCookie } from '../gate/gate-cookie';
-import { getRecipientAccess, resolveLink } from '../recipient/recipient-access';
+import { getRecipientAccess } from '../recipient/recipient-access';
 import { loadRecipientCalendar } from '../recipient/recipient-calendar';
-import { hasShareTokenTombstone } from '../recipient/recipient-queries';
 import { deleteCalendar } from './creator-deletion';
 import {
   deleteRecipientCopy,
@@ -83,9 +82,7 @@ function registerKeptCopyRoutes(app: App, context: AppContext): void {
     '/api/shared/:shareToken/keep-deletion',
     { schema: { ...KEEP_CODE_ROUTE_SCHEMA, operationId: 'deleteRecipientCopy' } },
     async ({ params, body }, reply) => {
-      const isRetry = await hasShareTokenTombstone(context.database, params.shareToken);
-      if (!isRetry)
-        await deleteRecipientCopy(context, await resolveLink(context, params.shareToken), body.keepCode);
+      await deleteRecipientCopy(context, params.shareToken, body.keepCode);
       return reply.code(204).send();
     },
   );

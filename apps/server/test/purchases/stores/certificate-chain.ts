@@ -13,15 +13,15 @@ export function generateEcKeyPair() {
   });
 }
 
-function createParty(name: string) {
+function createEntity(name: string) {
   return { name, ...generateEcKeyPair() };
 }
 
-type Party = ReturnType<typeof createParty>;
+type Entity = ReturnType<typeof createEntity>;
 
 function issueCertificate(
-  subject: Party,
-  issuer: Party,
+  subject: Entity,
+  issuer: Entity,
   { isAuthority = true, markerOids = [] as string[] },
 ) {
   const certificate = new KJUR.asn1.x509.Certificate({
@@ -47,9 +47,9 @@ function encodeJson(value: object) {
 
 /** Creates a root, an intermediate and a leaf with the extensions that Apple's library requires. */
 export function createCertificateChain() {
-  const root = createParty('Test Root');
-  const intermediate = createParty('Test Intermediate');
-  const leaf = createParty('Test Leaf');
+  const root = createEntity('Test Root');
+  const intermediate = createEntity('Test Intermediate');
+  const leaf = createEntity('Test Leaf');
   const rootCertificate = issueCertificate(root, root, {});
   const x5c = [
     issueCertificate(leaf, intermediate, { isAuthority: false, markerOids: [LEAF_OID] }),

@@ -10,14 +10,10 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import type { ApiError } from '../../../api-error';
 import type { Platform, PurchaseClaim, PurchaseVerifier } from '../purchase-verifier';
-import {
-  createInvalidPurchaseError,
-  createStoreUnavailableError,
-  enforceTimeout,
-  STORE_TIMEOUT_MS,
-} from './store-errors';
+import { createInvalidPurchaseError, createStoreUnavailableError, STORE_TIMEOUT_MS } from './store-errors';
 
 export interface AppStoreConfig {
   bundleId: string;
@@ -158,6 +154,6 @@ export class AppStoreVerifier implements PurchaseVerifier {
       if (!shouldRetryInSandbox(error)) throw error;
       return fetchSignedTransaction(this.sandbox, transactionId);
     });
-    return enforceTimeout(lookup, this.timeoutMs);
+    return pTimeout(lookup, { milliseconds: this.timeoutMs });
   }
 }

@@ -1,13 +1,9 @@
 import { androidpublisher, auth, type androidpublisher_v3 } from '@googleapis/androidpublisher';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { ApiError } from '../../../api-error';
 import type { Platform, PurchaseClaim, PurchaseVerifier } from '../purchase-verifier';
-import {
-  createInvalidPurchaseError,
-  createStoreUnavailableError,
-  enforceTimeout,
-  STORE_TIMEOUT_MS,
-} from './store-errors';
+import { createInvalidPurchaseError, createStoreUnavailableError, STORE_TIMEOUT_MS } from './store-errors';
 
 export interface GooglePlayConfig {
   packageName: string;
@@ -102,7 +98,7 @@ export class GooglePlayVerifier implements PurchaseVerifier {
 
   private async awaitResponse<Data>(request: Promise<{ data: Data }>): Promise<Data> {
     try {
-      return (await enforceTimeout(request, this.timeoutMs)).data;
+      return (await pTimeout(request, { milliseconds: this.timeoutMs })).data;
     } catch (error) {
       if (unknownTokenErrorSchema.safeParse(error).success) {
         throw createInvalidPurchaseError('Google Play does not know this token for this app and product');

@@ -12,17 +12,3 @@ export function createStoreUnavailableError(storeName: string, cause: unknown): 
   const detail = cause instanceof Error ? cause.message : String(cause);
   return new ApiError('STORE_UNAVAILABLE', `${storeName} request failed: ${detail}`);
 }
-
-export async function enforceTimeout<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new Error(`no response within ${timeoutMs} ms`));
-    }, timeoutMs);
-  });
-  try {
-    return await Promise.race([operation, timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
-}
