@@ -13,6 +13,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/test/**/*.test.ts'],
+          globalSetup: 'apps/server/test/support/global-setup.ts',
           testTimeout: 30_000,
           hookTimeout: 30_000,
         },

@@ -10,7 +10,7 @@ import { createPolledNotificationSender } from '../../src/features/events/polled
 import { createTestStorage } from './test-storage';
 
 const INITIAL_TIME = Date.parse('2026-11-20T12:00:00Z');
-const PAGE_DIRECTORY = fileURLToPath(new URL('./page', import.meta.url));
+export const PAGE_DIRECTORY = fileURLToPath(new URL('./page', import.meta.url));
 
 export interface TestServerOptions extends Partial<
   Pick<AppDependencies, 'purchaseVerifier' | 'notificationSender'>

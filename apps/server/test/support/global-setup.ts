@@ -1,0 +1,1 @@
+export { bundleDevServer as setup } from '../../dev/dev-server-process';
