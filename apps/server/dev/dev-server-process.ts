@@ -18,7 +18,7 @@ export function bundleDevServer(): Promise<void> {
   return bundleServer(['dev/main.ts'], OUTPUT_DIRECTORY);
 }
 
-/** Starts the output of `bundleDevServer` on a free port, without demos. */
+/** Starts the output of `bundleDevServer` on a free port, without demos. Pages need `PAGE_DIRECTORY`. */
 export async function forkDevServer(environment: NodeJS.ProcessEnv): Promise<DevServerProcess> {
   const child = fork(path.join(OUTPUT_DIRECTORY, 'main.js'), {
     execArgv: [],

@@ -53,6 +53,8 @@ interface DoorTable {
   doorStyle: string | null;
   mediaId: string | null;
   eventAt: number | null;
+  /** JSON copy of the row of `mediaId`, which is immutable, so that the recipient read needs no join. */
+  media: string | null;
   openedAt: number | null;
   reaction: string | null;
   reactedAt: number | null;
@@ -124,7 +126,6 @@ interface ReportTable {
 /** A calendar whose directory may hold files of deleted rows. */
 interface FileCleanupTable {
   calendarId: string;
-  requestedAt: number;
 }
 
 export interface Tables {

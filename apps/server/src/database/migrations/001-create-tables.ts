@@ -73,6 +73,7 @@ async function createDoorTable(schema: Schema): Promise<void> {
     .addColumn('doorStyle', 'text')
     .addColumn('mediaId', 'text')
     .addColumn('eventAt', 'bigint')
+    .addColumn('media', 'text')
     .addColumn('openedAt', 'bigint')
     .addColumn('reaction', 'text')
     .addColumn('reactedAt', 'bigint')
@@ -86,7 +87,7 @@ async function createDoorTable(schema: Schema): Promise<void> {
   await schema
     .createIndex('doorsOpenedOrStyled')
     .on('doors')
-    .columns(['calendarId'])
+    .column('calendarId')
     .where(sql<boolean>`"openedAt" is not null or "doorStyle" is not null`)
     .execute();
 }
@@ -159,7 +160,6 @@ async function createBookkeepingTables(schema: Schema): Promise<void> {
   await schema
     .createTable('fileCleanups')
     .addColumn('calendarId', 'text', (column) => column.primaryKey())
-    .addColumn('requestedAt', 'bigint', requireValue)
     .execute();
   await schema
     .createTable('appliedRequests')

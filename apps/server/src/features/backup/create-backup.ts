@@ -22,7 +22,7 @@ export interface BackupResult {
 async function replayDeletion(context: StorageContext, snapshot: Database, media: MediaKey): Promise<void> {
   const calendar = await findCalendar(snapshot, media.calendarId);
   if (calendar && (await hasCalendarTombstone(context.database, calendar.id))) {
-    await purgeCalendarRows(snapshot, calendar, context.clock.getTime());
+    await purgeCalendarRows(snapshot, calendar);
   }
   await deleteMediaRow(snapshot, media);
 }

@@ -7,7 +7,7 @@ export async function takeDownCalendar(context: StorageContext, calendarId: stri
   await context.database.transaction().execute(async (transaction) => {
     const calendar = await lockCalendar(transaction, calendarId);
     if (!calendar) throw new Error(`calendarId ${calendarId} does not exist`);
-    await purgeCalendarRows(transaction, calendar, context.clock.getTime());
+    await purgeCalendarRows(transaction, calendar);
   });
   await erasePurgedFiles(context, [calendarId]);
 }

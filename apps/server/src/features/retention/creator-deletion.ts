@@ -22,7 +22,7 @@ export async function deleteCreatorCopy(
   const isKeptByRecipient = calendar.keepCodeHash !== null;
   const canRecipientStillKeep = leaveRecipientTime && calendar.recipientKeepAllowed === 1;
   if (!isKeptByRecipient && !canRecipientStillKeep) {
-    await purgeCalendarRows(transaction, calendar, now);
+    await purgeCalendarRows(transaction, calendar);
     return true;
   }
   await deleteCalendarEvents(transaction, calendar.id);

@@ -1,15 +1,11 @@
 import type { Database } from '../../database/tables';
 
 /** Call it in the transaction that deletes the rows, so that a crash cannot orphan their files. */
-export async function requestFileCleanup(
-  transaction: Database,
-  calendarId: string,
-  now: number,
-): Promise<void> {
+export async function requestFileCleanup(transaction: Database, calendarId: string): Promise<void> {
   await transaction
     .insertInto('fileCleanups')
-    .values({ calendarId, requestedAt: now })
-    .onConflict((conflict) => conflict.column('calendarId').doUpdateSet({ requestedAt: now }))
+    .values({ calendarId })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
@@ -18,14 +14,6 @@ export async function listFileCleanupCalendarIds(database: Database): Promise<st
   return rows.map((row) => row.calendarId);
 }
 
-export async function deleteFileCleanup(
-  database: Database,
-  calendarId: string,
-  latestRequestedAt: number,
-): Promise<void> {
-  await database
-    .deleteFrom('fileCleanups')
-    .where('calendarId', '=', calendarId)
-    .where('requestedAt', '<=', latestRequestedAt)
-    .execute();
+export async function deleteFileCleanup(database: Database, calendarId: string): Promise<void> {
+  await database.deleteFrom('fileCleanups').where('calendarId', '=', calendarId).execute();
 }

@@ -5,14 +5,10 @@ import { requestFileCleanup } from './file-cleanup-queries';
 import { deleteCalendarRow, insertTombstone } from './retention-queries';
 
 /** Replaces the calendar with a tombstone. The caller holds its lock, and erases the files after the commit. */
-export async function purgeCalendarRows(
-  transaction: Database,
-  calendar: CalendarRow,
-  now: number,
-): Promise<void> {
+export async function purgeCalendarRows(transaction: Database, calendar: CalendarRow): Promise<void> {
   await deleteCalendarRow(transaction, calendar.id);
   await insertTombstone(transaction, { calendarId: calendar.id, shareToken: calendar.shareToken });
-  await requestFileCleanup(transaction, calendar.id, now);
+  await requestFileCleanup(transaction, calendar.id);
 }
 
 /** Never throws: the deletion is committed, and the purge job repeats a failed cleanup. */

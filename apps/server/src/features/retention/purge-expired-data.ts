@@ -37,7 +37,7 @@ function purgeEachCalendar(
 async function purgeEndedCalendars(context: JobContext, now: number): Promise<void> {
   const calendarIds = await listCalendarIdsPastPurgeTime(context.database, now);
   await purgeEachCalendar(context, calendarIds, async (transaction, calendar) => {
-    if (isPastPurgeTime(calendar, now)) await purgeCalendarRows(transaction, calendar, now);
+    if (isPastPurgeTime(calendar, now)) await purgeCalendarRows(transaction, calendar);
   });
 }
 
@@ -48,7 +48,7 @@ async function purgeIdleDrafts(context: JobContext, now: number): Promise<void> 
   await purgeEachCalendar(context, calendarIds, async (transaction, calendar) => {
     if (calendar.sentAt !== null || calendar.updatedAt > latestUpdatedAt) return;
     await deleteCalendarRow(transaction, calendar.id);
-    await requestFileCleanup(transaction, calendar.id, now);
+    await requestFileCleanup(transaction, calendar.id);
   });
 }
 
@@ -57,7 +57,7 @@ async function purgeUnreferencedMedia(context: JobContext, now: number): Promise
   const calendarIds = await listCalendarIdsWithUnreferencedMedia(context.database, latestUnreferencedSince);
   await purgeEachCalendar(context, calendarIds, async (transaction, calendar) => {
     await deleteUnreferencedMediaRows(transaction, calendar.id, latestUnreferencedSince);
-    await requestFileCleanup(transaction, calendar.id, now);
+    await requestFileCleanup(transaction, calendar.id);
   });
 }
 

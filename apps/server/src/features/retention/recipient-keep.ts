@@ -81,7 +81,7 @@ export async function deleteRecipientCopy(
 ): Promise<void> {
   if (await hasShareTokenTombstone(context.database, shareToken)) return;
   const access = await resolveLink(context, shareToken);
-  const wasPurged = await writeSharedCalendar(context, access, async (transaction, { calendar, now }) => {
+  const wasPurged = await writeSharedCalendar(context, access, async (transaction, { calendar }) => {
     if (calendar.keepCodeHash !== hashSecret(keepCode)) {
       throw new ApiError('KEEP_CODE_WRONG', 'keepCode is not the one that kept this calendar');
     }
@@ -89,7 +89,7 @@ export async function deleteRecipientCopy(
       await endRecipientAccess(transaction, calendar);
       return false;
     }
-    await purgeCalendarRows(transaction, calendar, now);
+    await purgeCalendarRows(transaction, calendar);
     return true;
   });
   if (wasPurged) await erasePurgedFiles(context, [access.calendar.id]);
