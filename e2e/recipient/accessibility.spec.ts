@@ -1,7 +1,7 @@
 import { CALENDAR_STYLES } from '@advent/domain/options';
 import { expectNoViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-import { getDoor, getDoorDialog, submitGateAnswer, tapDoor } from '../support/recipient-page';
+import { getDoor, getDoorDialog, simulateOutage, submitGateAnswer, tapDoor } from '../support/recipient-page';
 import { ALL_DOOR_TYPES, SAMPLE_DOORS } from '../support/sample-doors';
 import { getInstantOnDay } from '../support/sent-calendar';
 
@@ -94,6 +94,31 @@ test('axe: ended, not found and keep entry', async ({ page, server, createCalend
     await page.getByRole('heading').waitFor();
     await expectNoViolations(page);
   }
+});
+
+test('axe: the paused gate', async ({ page, createCalendar }) => {
+  await page.goto(
+    (await createCalendar({ secretQuestion: { question: 'Where?', answer: 'Paris' } })).pageUrl,
+  );
+  for (const answer of ['Rome', 'Oslo', 'Bern', 'Riga', 'Lima']) await submitGateAnswer(page, answer);
+  await page.getByRole('timer').waitFor();
+  await expectNoViolations(page);
+});
+
+test('axe: an expired preview', async ({ page, server, createCalendar }) => {
+  const previewUrl = await (await createCalendar()).creator.createViewLink('preview');
+  await server.setClock(getInstantOnDay(8));
+  await page.goto(previewUrl);
+  await page.getByRole('heading', { name: 'This preview has expired' }).waitFor();
+  await expectNoViolations(page);
+});
+
+test('axe: the outage page', async ({ page, createCalendar }) => {
+  const { pageUrl } = await createCalendar();
+  await simulateOutage(page, pageUrl);
+  await page.goto(pageUrl);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await expectNoViolations(page);
 });
 
 test('keyboard: the envelope hands focus to the calendar, and Tab follows door order', async ({

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { tapDoor } from '../support/recipient-page';
+import { tapDoor, simulateOutage } from '../support/recipient-page';
 import { SAMPLE_DOORS } from '../support/sample-doors';
 
 const { coupon, photo, question } = SAMPLE_DOORS;
@@ -111,4 +111,14 @@ test('an open page shows "ended" once the creator has deleted the calendar', asy
   await page.getByRole('button', { name: 'Redeem' }).tap();
 
   await expect(page.getByRole('heading', { name: 'This calendar has ended' })).toBeVisible();
+});
+
+test('the outage page loads the calendar on retry', async ({ page, createCalendar }) => {
+  const { pageUrl } = await createCalendar({ openedDoorCount: 1 });
+  await simulateOutage(page, pageUrl);
+  await page.goto(pageUrl);
+
+  await page.getByRole('button', { name: 'Try again' }).tap();
+
+  await expect(page.getByRole('heading', { name: '24 little things' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { submitGateAnswer, tapDoor } from '../support/recipient-page';
+import { submitGateAnswer, tapDoor, simulateOutage } from '../support/recipient-page';
 import { SAMPLE_DOORS } from '../support/sample-doors';
 import { getInstantOnDay } from '../support/sent-calendar';
 import { captureScreen, getScreenshotPath, waitForAssets } from './recipient-capture';
@@ -100,6 +100,14 @@ test('recipient state: expired preview, ended and not found', async ({ page, ser
     await page.getByRole('heading').waitFor();
     await captureScreen(page, `notice-${name}`);
   }
+});
+
+test('recipient state: outage', async ({ page, createCalendar }) => {
+  const { pageUrl } = await createCalendar();
+  await simulateOutage(page, pageUrl);
+  await page.goto(pageUrl);
+  await page.getByRole('heading').waitFor();
+  await captureScreen(page, 'notice-unavailable');
 });
 
 test('recipient state: 200% text size', async ({ page, createCalendar }) => {

@@ -45,3 +45,12 @@ export async function dragFinger(target: Locator, points: [number, number][]): P
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
+
+/** Answers the next load of `pageUrl` with the page that the server sends during a database outage. */
+export async function simulateOutage(page: Page, pageUrl: string): Promise<void> {
+  const response = await page.request.get(new URL('/keep', pageUrl).href);
+  const body = (await response.text()).replace('{"access":"keep-entry"}', '{"access":"unavailable"}');
+  await page.route(pageUrl, (route) => route.fulfill({ status: 503, contentType: 'text/html', body }), {
+    times: 1,
+  });
+}
