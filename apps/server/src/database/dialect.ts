@@ -32,9 +32,11 @@ function prepareStatement(connection: Sqlite.Database, sql: string): SqliteState
     .raw()
     .columns()
     .map((column) => column.name);
+  // V8 stores an object as a slow dictionary once many computed keys are added to it, but not a copy.
+  const emptyRow = Object.fromEntries(columnNames.map((name) => [name, null]));
 
   function createRow(values: unknown): Record<string, unknown> {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...emptyRow };
     columnNames.forEach((name, index) => (row[name] = (values as unknown[])[index]));
     return row;
   }

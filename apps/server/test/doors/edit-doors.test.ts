@@ -150,6 +150,19 @@ describe('swapDoors', () => {
     ]);
   });
 
+  test('moves the media that the recipient sees with its door', async () => {
+    const { creatorClient, recipientClient } = await createSentCalendar({ currentDay: 2 });
+    const photo = await uploadPhoto(creatorClient);
+    await creatorClient.upsertDoor(2, { type: 'photo', mediaIds: [photo.id] });
+
+    await swapFirstDoors(creatorClient);
+
+    expect((await recipientClient.openDoor(1)).body.media).toMatchObject([
+      { id: photo.id, width: 60, height: 40 },
+    ]);
+    expect((await recipientClient.openDoor(2)).body.media).toEqual([]);
+  });
+
   test('swaps once for concurrent retries', async () => {
     const { creatorClient } = await createDraftCalendar({ doors: { 1: COUPON, 2: QUESTION } });
     const requestId = randomUUID();

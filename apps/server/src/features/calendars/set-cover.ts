@@ -1,5 +1,5 @@
 import type { CalendarRow, Database } from '../../database/tables';
-import { assertMediaKind } from '../media/assert-media-kind';
+import { getReferencedMedia } from '../media/referenced-media';
 import { refreshMediaReferences } from '../media/media-queries';
 import { updateCalendar } from './calendar-queries';
 
@@ -10,7 +10,7 @@ export async function setCover(
   now: number,
 ): Promise<CalendarRow> {
   if (mediaId !== null) {
-    await assertMediaKind(transaction, { calendarId, mediaId, field: 'mediaId', allowedKinds: ['image'] });
+    await getReferencedMedia(transaction, { calendarId, mediaId, field: 'mediaId', allowedKinds: ['image'] });
   }
   const calendar = await updateCalendar(transaction, calendarId, { coverMediaId: mediaId });
   await refreshMediaReferences(transaction, calendar, now);

@@ -7,6 +7,19 @@ export const listDoors = precompileQuery<DoorRow>((database, calendarId) =>
   database.selectFrom('doors').selectAll().where('calendarId', '=', calendarId).orderBy('doorIndex'),
 );
 
+export function listDoorsUsingMedia(
+  database: Database,
+  calendarId: string,
+  mediaId: string,
+): Promise<DoorRow[]> {
+  return database
+    .selectFrom('doors')
+    .selectAll()
+    .where('calendarId', '=', calendarId)
+    .where('mediaId', '=', mediaId)
+    .execute();
+}
+
 /** Throws `INVALID_REQUEST`, naming `field`, if `doorIndex` exceeds the calendar's length. */
 export async function getDoor(
   database: Database,

@@ -2,7 +2,7 @@ import { ApiError } from '../../api-error';
 import { formatInstant } from '../../clock';
 import type { Database, DoorRow, MediaRow } from '../../database/tables';
 import { getCalendarStatus } from '../calendars/calendar-state';
-import { listDoors } from '../doors/door-queries';
+import { listDoorsUsingMedia } from '../doors/door-queries';
 import { findMedia } from '../media/media-queries';
 import type { RecipientAccess } from './recipient-access';
 
@@ -39,9 +39,7 @@ export async function findVisibleMedia(
   mediaId: string,
 ): Promise<MediaRow | undefined> {
   const { calendar } = viewpoint;
-  const doors = await listDoors(database, calendar.id);
-  const isVisible =
-    calendar.coverMediaId === mediaId ||
-    doors.some((door) => door.mediaId === mediaId && isDoorVisible(viewpoint, door));
+  const doors = await listDoorsUsingMedia(database, calendar.id, mediaId);
+  const isVisible = calendar.coverMediaId === mediaId || doors.some((door) => isDoorVisible(viewpoint, door));
   return isVisible ? findMedia(database, calendar.id, mediaId) : undefined;
 }

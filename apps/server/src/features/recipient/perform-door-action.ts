@@ -1,9 +1,9 @@
 import type { OpenedDoor } from '@advent/domain/schemas/recipient';
 import type { AppContext } from '../../app-context';
+import { formatInstant } from '../../clock';
 import type { DoorRow } from '../../database/tables';
 import { getDoor, updateDoor } from '../doors/door-queries';
 import type { CreatorNotification } from '../events/notification-sender';
-import { findMedia } from '../media/media-queries';
 import type { DoorAction } from './door-actions';
 import {
   getRecipientAccess,
@@ -68,6 +68,5 @@ export async function performDoorAction(
   const access = await getRecipientAccess(context, request);
   const applyAction = access.viewer === 'recipient' ? commitAction : simulateAction;
   const door = await applyAction(context, access, request.params.doorIndex, action);
-  const media = door.mediaId ? await findMedia(context.database, door.calendarId, door.mediaId) : undefined;
-  return describeOpenedDoor(access, door, media);
+  return describeOpenedDoor(access, door, formatInstant(door.unlockAt));
 }

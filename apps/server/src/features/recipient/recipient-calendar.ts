@@ -9,36 +9,25 @@ import type {
 import type { AppContext } from '../../app-context';
 import { formatInstant, formatOptionalInstant } from '../../clock';
 import type { CalendarRow, Database } from '../../database/tables';
-import { parseDoorContent } from '../doors/door-content';
+import { parseDoorContent, parseDoorMedia } from '../doors/door-content';
+import { listDoors } from '../doors/door-queries';
 import { getActivePauseEnd } from '../gate/gate-pause';
 import { describeMedia, type DescribedMediaRow } from '../media/describe-media';
 import { findMedia } from '../media/media-queries';
 import { isDoorVisible } from './door-visibility';
 import { isGateClosed, resolveLink, type RecipientAccess, type SharedRequest } from './recipient-access';
-import {
-  listDoorsWithMedia,
-  listOpenedOrStyledDoors,
-  type DoorWithMedia,
-  type SharedDoor,
-} from './recipient-queries';
+import { listOpenedOrStyledDoors, type SharedDoor } from './recipient-queries';
 
 function describeSharedMedia(access: RecipientAccess, media: DescribedMediaRow): Media {
   return describeMedia(media, `/api/shared/${access.token}/media`);
 }
 
-function hasMedia(door: DoorWithMedia): door is DoorWithMedia & DescribedMediaRow {
-  return door.id !== null;
-}
-
-export function describeOpenedDoor(
-  access: RecipientAccess,
-  door: SharedDoor,
-  media: DescribedMediaRow | undefined,
-): OpenedDoor {
+export function describeOpenedDoor(access: RecipientAccess, door: SharedDoor, unlockAt: string): OpenedDoor {
   const content = parseDoorContent(door);
+  const media = parseDoorMedia(door);
   return {
     index: door.doorIndex,
-    unlockAt: formatInstant(door.unlockAt),
+    unlockAt,
     doorStyle: content?.doorStyle,
     openedAt: formatOptionalInstant(door.openedAt),
     content,
@@ -52,14 +41,12 @@ export function describeOpenedDoor(
 }
 
 /** A door without a row in `doors` is closed and has the default style. */
-function describeDoors(access: RecipientAccess, doors: DoorWithMedia[]): RecipientDoor[] {
+function describeDoors(access: RecipientAccess, doors: SharedDoor[]): RecipientDoor[] {
   const unlockInstants = JSON.parse(access.calendar.unlockInstants) as string[];
   return unlockInstants.map((unlockAt, offset) => {
     const index = offset + 1;
     const door = doors.find(({ doorIndex }) => doorIndex === index);
-    if (door && isDoorVisible(access, door)) {
-      return describeOpenedDoor(access, door, hasMedia(door) ? door : undefined);
-    }
+    if (door && isDoorVisible(access, door)) return describeOpenedDoor(access, door, unlockAt);
     if (!door?.doorStyle) return { index, unlockAt };
     return { index, unlockAt, doorStyle: JSON.parse(door.doorStyle) as DoorStyle };
   });
@@ -75,7 +62,7 @@ export async function loadRecipientCalendar(
   access: RecipientAccess,
 ): Promise<RecipientCalendar> {
   const { calendar } = access;
-  const listViewerDoors = access.viewer === 'recipient' ? listOpenedOrStyledDoors : listDoorsWithMedia;
+  const listViewerDoors = access.viewer === 'recipient' ? listOpenedOrStyledDoors : listDoors;
   const doors = await listViewerDoors(database, calendar.id);
   const cover = calendar.coverMediaId
     ? await findMedia(database, calendar.id, calendar.coverMediaId)

@@ -1,17 +1,17 @@
-import type { Nullable, SelectQueryBuilder } from 'kysely';
 import { precompileQuery } from '../../database/precompiled-query';
-import type { CalendarRow, Database, DoorRow, MediaRow, Tables } from '../../database/tables';
+import type { CalendarRow, Database, DoorRow } from '../../database/tables';
 import { hashSecret } from '../../security/hash';
 
 const selectByShareToken = precompileQuery<CalendarRow>((database, shareToken) =>
   database.selectFrom('calendars').selectAll().where('shareToken', '=', shareToken),
 );
 
-const DOOR_COLUMNS = [
+// Converting a value from SQLite costs more than finding its row, so the read omits unused columns.
+const SHARED_DOOR_COLUMNS = [
   'doorIndex',
-  'unlockAt',
   'content',
   'doorStyle',
+  'media',
   'eventAt',
   'openedAt',
   'reaction',
@@ -19,35 +19,18 @@ const DOOR_COLUMNS = [
   'revealedAt',
   'redeemedAt',
 ] as const;
-const MEDIA_COLUMNS = ['id', 'kind', 'width', 'height', 'bytes', 'durationSec', 'placeholderColor'] as const;
-
-export type SharedDoor = Pick<DoorRow, (typeof DOOR_COLUMNS)[number]>;
-/** The media columns are null for a door without media. */
-export type DoorWithMedia = SharedDoor & Nullable<Pick<MediaRow, (typeof MEDIA_COLUMNS)[number]>>;
-
-function selectDoorsWithMedia(
-  database: Database,
-  calendarId: string,
-): SelectQueryBuilder<Tables, 'doors', DoorWithMedia> {
-  return database
-    .selectFrom('doors')
-    .leftJoin('media', (join) =>
-      join.onRef('media.calendarId', '=', 'doors.calendarId').onRef('media.id', '=', 'doors.mediaId'),
-    )
-    .select([...DOOR_COLUMNS, ...MEDIA_COLUMNS])
-    .where('doors.calendarId', '=', calendarId);
-}
-
-export const listDoorsWithMedia = precompileQuery<DoorWithMedia>(selectDoorsWithMedia);
+export type SharedDoor = Pick<DoorRow, (typeof SHARED_DOOR_COLUMNS)[number]>;
 
 /**
  * Omits each door of which the recipient sees only the index and the unlock time.
  * The condition must equal that of the partial index `doorsOpenedOrStyled`.
  */
-export const listOpenedOrStyledDoors = precompileQuery<DoorWithMedia>((database, calendarId) =>
-  selectDoorsWithMedia(database, calendarId).where((builder) =>
-    builder('openedAt', 'is not', null).or('doorStyle', 'is not', null),
-  ),
+export const listOpenedOrStyledDoors = precompileQuery<SharedDoor>((database, calendarId) =>
+  database
+    .selectFrom('doors')
+    .select(SHARED_DOOR_COLUMNS)
+    .where('calendarId', '=', calendarId)
+    .where((builder) => builder('openedAt', 'is not', null).or('doorStyle', 'is not', null)),
 );
 
 export async function findCalendarByShareToken(

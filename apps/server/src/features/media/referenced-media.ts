@@ -1,6 +1,6 @@
 import type { MediaKind } from '@advent/domain/options';
 import { ApiError } from '../../api-error';
-import type { Database } from '../../database/tables';
+import type { Database, MediaRow } from '../../database/tables';
 import { findMedia } from './media-queries';
 
 interface MediaReference {
@@ -11,10 +11,11 @@ interface MediaReference {
   allowedKinds: MediaKind[];
 }
 
-export async function assertMediaKind(
+/** Throws unless the media is uploaded and has one of `allowedKinds`. */
+export async function getReferencedMedia(
   database: Database,
   { calendarId, mediaId, field, allowedKinds }: MediaReference,
-): Promise<void> {
+): Promise<MediaRow> {
   const media = await findMedia(database, calendarId, mediaId);
   if (!media) throw new ApiError('MEDIA_UNKNOWN', `${field}: ${mediaId} is not uploaded to this calendar`);
   if (!allowedKinds.includes(media.kind)) {
@@ -23,4 +24,5 @@ export async function assertMediaKind(
       `${field}: kind must be ${allowedKinds.join(' or ')}, received ${media.kind}`,
     );
   }
+  return media;
 }
