@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -19,9 +19,12 @@ export function Artwork({
   preserveAspectRatio = 'xMidYMid meet',
   style,
 }: ArtworkProps): ReactElement {
+  // Each SVG element is a native view, so an illustration mounts after the screen's first frame.
+  const deferredMarkup = useDeferredValue<string | null>(markup, null);
+
   return (
     <View aria-hidden style={[styles.artwork, { width, height }, style]}>
-      <SvgXml xml={markup} width="100%" height="100%" preserveAspectRatio={preserveAspectRatio} />
+      <SvgXml xml={deferredMarkup} width="100%" height="100%" preserveAspectRatio={preserveAspectRatio} />
     </View>
   );
 }

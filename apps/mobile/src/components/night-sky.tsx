@@ -10,14 +10,23 @@ const STAR_FIELD = drawStarField(390, 560, 9);
 
 interface NightSkyProps {
   scene?: Scene;
+  /** Pass false for a swatch, where the stars are too small to see and only add native views. */
+  hasStars?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function NightSky({ scene = 'winter', style, children }: NightSkyProps): ReactElement {
+export function NightSky({
+  scene = 'winter',
+  hasStars = true,
+  style,
+  children,
+}: NightSkyProps): ReactElement {
   return (
     <LinearGradient colors={SCENE_THEMES[scene].skyColors} style={[styles.sky, style]}>
-      <Artwork markup={STAR_FIELD} preserveAspectRatio="xMidYMin slice" style={StyleSheet.absoluteFill} />
+      {hasStars && (
+        <Artwork markup={STAR_FIELD} preserveAspectRatio="xMidYMin slice" style={StyleSheet.absoluteFill} />
+      )}
       {children}
     </LinearGradient>
   );

@@ -42,7 +42,13 @@ export function Segmented<T>({
             }}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} isCentered>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textMuted'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,4 +1,6 @@
+import { CARD_PALETTES } from '@advent/design/tokens';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
 import { renderDraftDoor } from '../support/door-editor';
 import { enterText, pressControl } from '../support/screen-actions';
 
@@ -90,4 +92,13 @@ describe('the song link', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/doesn’t look like a web link/);
     expect(screen.getByText('Fix or remove the link to fill this door.')).toBeOnTheScreen();
   });
+});
+
+test('the coupon preview has the color of the preselected door style', async () => {
+  await renderDraftDoor({ doors: { 3: { type: 'coupon' } } });
+
+  const preview = await screen.findByRole('img', { name: 'Preview of the coupon' });
+
+  expect(screen.getByRole('radio', { name: 'Pine door' })).toBeChecked();
+  expect(preview.findAllByType(Path).map((path) => path.props.fill)).toContain(CARD_PALETTES.pine.base);
 });

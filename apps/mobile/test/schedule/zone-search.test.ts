@@ -21,3 +21,9 @@ test('lists a leading zone first and once', () => {
 
   expect(timeZones.lastIndexOf('Asia/Tokyo')).toBe(0);
 });
+
+test('omits a suggested zone that the phone does not know', () => {
+  const timeZones = listSuggestedZones(['Europe/Atlantis']).map((zone) => zone.timeZone);
+
+  expect(timeZones).not.toContain('Europe/Atlantis');
+});

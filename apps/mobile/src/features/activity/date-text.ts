@@ -1,4 +1,5 @@
 import { formatPlainDate, getDateInZone } from '@advent/domain/plain-date';
+import { getLocalDateTime } from '../schedule/zone-time';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
@@ -14,8 +15,7 @@ export function formatInstantDay(instant: string, timeZone: string): string {
 }
 
 export function formatInstantTime(instant: string, timeZone: string): string {
-  const formatter = new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
-  return formatter.format(Date.parse(instant));
+  return getLocalDateTime(Date.parse(instant), timeZone).time;
 }
 
 /** Formats as "12m", "5h 12m" or, from two days on, "3 days". */

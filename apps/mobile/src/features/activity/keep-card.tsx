@@ -45,7 +45,7 @@ export function KeepCard({ calendar }: { calendar: CreatorCalendar }): ReactElem
     <Touchable
       accessibilityLabel={`${title}. ${detail}`}
       haptic="impact"
-      onPress={() => router.push(`/calendars/${calendar.id}/keep`)}
+      onPress={() => router.navigate(`/calendars/${calendar.id}/keep`)}
     >
       {card}
     </Touchable>

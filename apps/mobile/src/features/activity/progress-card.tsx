@@ -56,7 +56,7 @@ export function ProgressCard({ calendar, now }: { calendar: CreatorCalendar; now
             key={label}
             accessibilityLabel={label}
             style={styles.shortcut}
-            onPress={() => router.push(`/calendars/${calendar.id}${path}`)}
+            onPress={() => router.navigate(`/calendars/${calendar.id}${path}`)}
           >
             <Icon size={20} color={colors.text} />
             <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={1.4} style={styles.shortcutLabel}>

@@ -18,7 +18,7 @@ async function replaceLink({ actions, api, services }: Runtime, calendar: Creato
   });
   if (!isConfirmed) return;
   actions.applyServerCalendar(await api.replaceShareToken(calendar.id, services.createId()));
-  router.push(`/calendars/${calendar.id}/send`);
+  router.navigate(`/calendars/${calendar.id}/send`);
 }
 
 async function deleteCalendar({ actions, api, services }: Runtime, calendarId: string): Promise<void> {

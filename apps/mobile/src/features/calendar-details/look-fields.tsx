@@ -96,7 +96,7 @@ export const LookFields = memo(function LookFields({ onChange, ...look }: LookFi
                   onChange({ scene });
                 }}
               >
-                <NightSky scene={scene} style={styles.sceneSky}>
+                <NightSky scene={scene} hasStars={false} style={styles.sceneSky}>
                   <SceneArtwork scene={scene} groundColor={groundColor} style={styles.sceneArtwork} />
                 </NightSky>
               </Swatch>

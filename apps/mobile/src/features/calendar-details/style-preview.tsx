@@ -107,7 +107,7 @@ const PREVIEWS = { grid: GridPreview, tree: TreePreview, film: FilmPreview };
 export function StylePreview(look: CalendarLook): ReactElement {
   const Preview = PREVIEWS[look.style];
   return (
-    <NightSky scene={look.scene} style={styles.sky}>
+    <NightSky scene={look.scene} hasStars={false} style={styles.sky}>
       <Preview {...look} />
     </NightSky>
   );

@@ -9,12 +9,13 @@ import type { MenuItem } from '../../components/action-menu';
 import type { CalendarProps } from '../../components/calendar-route';
 import { Header } from '../../components/header';
 import { useRuntime } from '../../runtime-context';
-import { useCalendarSyncState, useConnection } from '../../store/hooks';
+import { useAppState, useCalendarSyncState, useConnection } from '../../store/hooks';
 import type { SyncState } from '../../store/selectors';
 import type { DoorMove } from './use-door-move';
 
-function describeSyncState(syncState: SyncState, isConnected: boolean): string {
+function describeSyncState(syncState: SyncState, isConnected: boolean, hasStorageError: boolean): string {
   if (syncState.status === 'synced') return 'Saved';
+  if (hasStorageError) return 'Not saved yet';
   if (syncState.status === 'uploading') return `Uploading ${Math.round(syncState.progress * 100)}%`;
   return syncState.status === 'pending' && isConnected ? 'Saving…' : 'Saved on this phone';
 }
@@ -26,6 +27,7 @@ export function EditorHeader({ calendar, move }: CalendarProps & { move: DoorMov
   const syncText = describeSyncState(
     useCalendarSyncState(id),
     connection === 'reachable' || connection === 'slow',
+    useAppState((state) => state.hasStorageError),
   );
 
   const isDeletionConfirmed = useRef(false);

@@ -25,7 +25,7 @@ export function EmptyDoorsNotice({
       message={message}
       action={{
         label: `Fill door ${firstIndex}`,
-        onPress: () => router.push(`/calendars/${calendarId}/doors/${firstIndex}`),
+        onPress: () => router.navigate(`/calendars/${calendarId}/doors/${firstIndex}`),
       }}
     />
   );

@@ -43,7 +43,7 @@ export function PastDatesNotice({
           variant="secondary"
           isCompact
           style={styles.button}
-          onPress={() => router.push(`/calendars/${calendar.id}/schedule`)}
+          onPress={() => router.navigate(`/calendars/${calendar.id}/schedule`)}
         />
       </View>
     </Card>

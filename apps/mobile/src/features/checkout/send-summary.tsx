@@ -12,7 +12,7 @@ export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactE
   const { id, settings, secret, filledDoorCount } = calendar;
 
   function openSchedule(): void {
-    router.push(`/calendars/${id}/schedule`);
+    router.navigate(`/calendars/${id}/schedule`);
   }
 
   return (
@@ -33,7 +33,7 @@ export function SendSummary({ calendar }: { calendar: CalendarSummary }): ReactE
         <ListRow
           label="Secret question"
           value={secret ? 'On' : 'Off'}
-          onPress={() => router.push(`/calendars/${id}/secret`)}
+          onPress={() => router.navigate(`/calendars/${id}/secret`)}
         />
       </List>
       <Text variant="caption" color="textMuted" isCentered>

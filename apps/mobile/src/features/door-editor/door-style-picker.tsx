@@ -53,7 +53,7 @@ export function DoorStylePicker({ door, type }: { door: DoorContext; type: DoorT
               onPress={() => updateDraft({ doorStyle: { ...doorStyle, shape } })}
               style={styles.shape}
             >
-              <NightSky scene={settings.scene} style={styles.shapeSky}>
+              <NightSky scene={settings.scene} hasStars={false} style={styles.shapeSky}>
                 <Artwork markup={drawDoorShape(shape, CARD_PALETTES[selectedColor])} width={56} height={64} />
               </NightSky>
             </Swatch>

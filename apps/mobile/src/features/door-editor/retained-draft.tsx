@@ -20,7 +20,7 @@ function describeTarget(target: DoorSummary): string {
   return `Door ${target.index} · ${content}`;
 }
 
-/** An edit that the server rejected because the recipient opened the door first. */
+/** An edit that the server displaced, because the recipient opened the door or another phone filled it. */
 export function RetainedDraft({ door }: { door: DoorContext }): ReactElement | null {
   const { store, actions, services } = useRuntime();
   const { calendarId, doorIndex } = door;
@@ -73,7 +73,7 @@ export function RetainedDraft({ door }: { door: DoorContext }): ReactElement | n
         Your newer version is safe
       </Text>
       <Text color="textMuted">
-        It arrived after the door was opened, so you can put it behind another one.
+        The door was opened or changed before it arrived, so you can put it behind another one.
       </Text>
       <ReadOnlyDraft door={door} draft={retainedDraft} />
       <Button label="Move to another door" icon={ArrowRightLeft} onPress={() => void moveDraft()} />

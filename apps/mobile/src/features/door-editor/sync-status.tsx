@@ -23,6 +23,7 @@ function describeSyncState(syncState: SyncState, isHeldBack: boolean): { label: 
     case 'synced':
       return { label: 'Saved', icon: CloudCheck };
     case 'pending':
+    case 'unfinished':
       return { label: isHeldBack ? 'Updates when you save' : 'Saved on this phone', icon: Check };
     case 'uploading':
       return { label: `Uploading ${Math.round(syncState.progress * 100)}%`, icon: CloudUpload };
@@ -42,7 +43,9 @@ export function SyncStatus({ door }: { door: DoorContext }): ReactElement | null
   const isCalendarSent = useAppState(({ calendars }) =>
     isSent({ server: calendars[door.calendarId]?.server ?? null }),
   );
-  if (!hasInput) return null;
+  const hasStorageError = useAppState((state) => state.hasStorageError);
+  // "Saved on this phone" would contradict the storage error's banner.
+  if (!hasInput || (hasStorageError && syncState.status === 'pending')) return null;
 
   const { label, icon: Icon } = describeSyncState(syncState, isCalendarSent && !isOffline);
   const color = 'errorCode' in syncState ? 'danger' : 'textMuted';

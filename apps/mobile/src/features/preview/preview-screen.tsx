@@ -6,11 +6,14 @@ import { createCalendarRoute, type CalendarProps } from '../../components/calend
 import { Header } from '../../components/header';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
+import { useDisabledBackSwipe } from '../../components/use-disabled-back-swipe';
 import { PreviewPage } from './preview-page';
 
 function CalendarPreview({ calendar }: CalendarProps): ReactElement {
   const view = useLocalSearchParams().view === 'album' ? 'album' : 'preview';
   const [attemptCount, setAttemptCount] = useState(0);
+  // The page has scratch cards and album pages, which take horizontal drags.
+  useDisabledBackSwipe();
 
   function reloadPage(): void {
     setAttemptCount(attemptCount + 1);

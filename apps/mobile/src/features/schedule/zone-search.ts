@@ -42,9 +42,14 @@ function hasWordPrefix(name: string, prefix: string): boolean {
   return ` ${normalizeSearchText(name)}`.includes(` ${prefix}`);
 }
 
+/** A phone's zone database can lack a new or renamed zone, and `Intl` throws on those. */
+function isZoneSupported(timeZone: string): boolean {
+  return timeZoneSchema.safeParse(timeZone).success;
+}
+
 /** Returns `leadingZones` without duplicates, then widely used zones. */
 export function listSuggestedZones(leadingZones: string[]): ZoneOption[] {
-  return [...new Set([...leadingZones, ...SUGGESTED_ZONES])].map((timeZone) => ({
+  return [...new Set([...leadingZones, ...SUGGESTED_ZONES])].filter(isZoneSupported).map((timeZone) => ({
     timeZone,
     city: getZoneCity(timeZone),
     country: zones.find((zone) => zone.name === timeZone)?.countryName ?? '',
@@ -67,8 +72,7 @@ export function searchZones(query: string): ZoneOption[] {
     }
   }
 
-  // An older phone's zone database lacks recently added zones, and `Intl` throws on those.
   return [...cityMatches, ...countryMatches]
     .slice(0, MAX_RESULT_COUNT)
-    .filter((option) => timeZoneSchema.safeParse(option.timeZone).success);
+    .filter((option) => isZoneSupported(option.timeZone));
 }

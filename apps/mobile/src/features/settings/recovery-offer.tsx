@@ -6,7 +6,7 @@ import { Chip } from '../../components/chip';
 import { usePreferences } from '../../store/hooks';
 
 function openRecoveryCode(): void {
-  router.push('/settings/recovery');
+  router.navigate('/settings/recovery');
 }
 
 /** Shown on the screens that follow a purchase, until the code has been viewed. */

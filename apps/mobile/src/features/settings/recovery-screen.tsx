@@ -28,7 +28,7 @@ export function RecoveryScreen(): ReactElement {
           <ListRow
             icon={Smartphone}
             label="Enter a recovery code"
-            onPress={() => router.push('/settings/enter-code')}
+            onPress={() => router.navigate('/settings/enter-code')}
           />
         </List>
       </SettingsSection>

@@ -43,7 +43,7 @@ export function SettingsScreen(): ReactElement {
             icon={KeyRound}
             label="Recovery code"
             detail="Move your calendars to a new phone"
-            onPress={() => router.push('/settings/recovery')}
+            onPress={() => router.navigate('/settings/recovery')}
           />
           <RestorePurchasesRow />
         </List>

@@ -1,10 +1,11 @@
+import { getDoorColor } from '@advent/design/door-appearance';
 import { CARD_PALETTES } from '@advent/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { DoorPattern } from '../../../components/door-pattern';
 import type { PreviewProps } from '../door-props';
-import { PreviewStage } from './preview-stage';
+import { PREVIEW_EDGE_COLOR, PreviewStage } from './preview-stage';
 import { PreviewEyebrow, PreviewText } from './preview-text';
 
 const TICKET_WIDTH = 280;
@@ -14,14 +15,14 @@ const TICKET_OUTLINE =
 const PERFORATION = 'M14 152H266';
 
 export function CouponPreview({ door, draft }: PreviewProps<'coupon'>): ReactElement {
-  const color = draft.doorStyle?.color ?? 'cranberry';
+  const color = getDoorColor(door.settings.cardColor, door.doorIndex, draft.doorStyle);
   const palette = CARD_PALETTES[color];
 
   return (
     <PreviewStage scene={door.settings.scene} accessibilityLabel="Preview of the coupon">
       <View style={styles.ticket}>
         <Svg width={TICKET_WIDTH} height={TICKET_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path d={TICKET_OUTLINE} fill={palette.base} />
+          <Path d={TICKET_OUTLINE} fill={palette.base} stroke={PREVIEW_EDGE_COLOR} />
           <Path d={PERFORATION} stroke={palette.accent} strokeWidth={1.5} strokeDasharray="4 3" />
         </Svg>
         <View style={[styles.face, { borderColor: palette.accent }]}>

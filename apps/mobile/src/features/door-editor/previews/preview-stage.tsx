@@ -9,6 +9,8 @@ const LAYOUT_WIDTH = 335;
 const DEFAULT_HEIGHT = 236;
 
 export const PREVIEW_SHADOW = '0 12px 24px #00000066';
+/** Separates a midnight object from the sky. */
+export const PREVIEW_EDGE_COLOR = '#FFFFFF33';
 
 interface PreviewStageProps {
   scene: Scene;

@@ -1,11 +1,12 @@
 import { repeatMarkup, wrapSvg } from '@advent/design/artwork/svg';
+import { getDoorColor } from '@advent/design/door-appearance';
 import { CARD_PALETTES, MATERIAL_COLORS } from '@advent/design/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../../components/artwork';
 import { DoorPattern } from '../../../components/door-pattern';
 import type { PreviewProps } from '../door-props';
-import { PREVIEW_SHADOW, PreviewStage } from './preview-stage';
+import { PREVIEW_EDGE_COLOR, PREVIEW_SHADOW, PreviewStage } from './preview-stage';
 import { PreviewText } from './preview-text';
 
 const VINYL = wrapSvg(
@@ -18,7 +19,7 @@ const VINYL = wrapSvg(
 );
 
 export function SongPreview({ door, draft }: PreviewProps<'song'>): ReactElement {
-  const color = draft.doorStyle?.color ?? 'pine';
+  const color = getDoorColor(door.settings.cardColor, door.doorIndex, draft.doorStyle);
   return (
     <PreviewStage scene={door.settings.scene} accessibilityLabel="Preview of the song" height={280}>
       <View style={styles.record}>
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: 5,
     overflow: 'hidden',
-    boxShadow: PREVIEW_SHADOW,
+    boxShadow: `0 0 0 1px ${PREVIEW_EDGE_COLOR}, ${PREVIEW_SHADOW}`,
   },
   story: {
     width: 260,

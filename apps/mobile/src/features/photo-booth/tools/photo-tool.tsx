@@ -56,7 +56,7 @@ export function PhotoTool(props: PhotoToolProps): ReactElement {
             selectPhoto(id);
           }}
         >
-          <Image source={assets.photoSources[id]?.uri} style={styles.thumbnail} />
+          <Image source={assets.photoSources[id]?.uri} cachePolicy="memory" style={styles.thumbnail} />
         </Swatch>
       ))}
       {composition.photos.length < MAX_PHOTO_COUNT &&
