@@ -8,10 +8,14 @@ const SAMPLE_PLACES: Place[] = [
   { address: 'Praça do Comércio, Lisbon, Portugal', lat: 38.7076, lng: -9.1365 },
 ];
 
+/** Searching for this text simulates an unreachable geocoder. */
+const FAILING_QUERY = 'Atlantis';
+
 /** Browsers have no geocoder, so the preview searches a short list. */
 export const browserPlaceSearch: PlaceSearch = {
   searchPlaces(query) {
     if (isPermissionDenied('location')) return Promise.resolve({ status: 'denied' });
+    if (query === FAILING_QUERY) return Promise.reject(new Error('the geocoder is unreachable'));
     const places = SAMPLE_PLACES.filter(({ address }) => address.toLowerCase().includes(query.toLowerCase()));
     return Promise.resolve({ status: 'found', places });
   },

@@ -23,7 +23,9 @@ export const browserVoiceRecorder: VoiceRecorder = {
         if (!stopSignal.aborted && !isInterrupted && durationMs < MAX_VOICE_SECONDS * 1000) return;
         clearInterval(progressTimer);
         const { uri } = Asset.fromModule(FIXTURE_MODULE);
-        resolve({ uri, durationSec: FIXTURE_DURATION_SEC, isInterrupted });
+        // An interruption or the limit reports the elapsed time, which selects the form's notice.
+        const durationSec = stopSignal.aborted ? FIXTURE_DURATION_SEC : Math.floor(durationMs / 1000);
+        resolve({ uri, durationSec, isInterrupted });
       }, PROGRESS_INTERVAL_MS);
     }),
 };
