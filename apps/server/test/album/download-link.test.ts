@@ -83,3 +83,18 @@ test.each([
 ])('the title %j gives the file name %j', (title, expectedFileName) => {
   expect(getExportFileName(title, 'pdf')).toBe(expectedFileName);
 });
+
+test('printing behind a proxy does not depend on the public origin', async () => {
+  const { server, recipientClient } = await createOpenedCalendar({
+    environment: { PUBLIC_ORIGIN: 'https://advent.example' },
+  });
+
+  const { statusCode, body } = await sendRequest(server.app, {
+    method: 'POST',
+    url: `/api/shared/${recipientClient.shareToken}/album-pdf`,
+    headers: { host: 'advent.example', 'x-forwarded-proto': 'https' },
+  });
+
+  expect(statusCode).toBe(200);
+  expect(body.url).toMatch(/^\/api\/album-downloads\//);
+});

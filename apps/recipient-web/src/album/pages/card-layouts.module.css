@@ -72,7 +72,7 @@
   border-radius: 0.3em;
   background: var(--paper);
   color: var(--ink-accent);
-  font-size: calc(var(--fit) * 7cqw);
+  font-size: calc(var(--fit) * 6cqw);
   font-weight: 600;
   letter-spacing: 0.1em;
   text-transform: uppercase;

@@ -1,4 +1,6 @@
 import type { AlbumPage } from '@advent/domain/album';
+// A static face, because Chromium embeds a variable font as Type 3 outlines, which readers render poorly.
+import '@fontsource/figtree/latin-600.css';
 import type { VNode } from 'preact';
 import { ClueLayout } from './clue-layout';
 import { CouponLayout } from './coupon-layout';

@@ -21,7 +21,7 @@
   background: var(--card-base);
 
   & img {
-    width: max(100%, 72cqh);
+    width: max(100%, 80cqh);
   }
 }
 

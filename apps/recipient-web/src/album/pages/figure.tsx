@@ -12,8 +12,8 @@ import { getAspectRatio } from '../../doors/objects/photo';
 import { AlbumContext } from './album-context';
 import styles from './figure.module.css';
 
-const PATTERN_COLUMN_COUNT = 10;
-const PATTERN_ROW_COUNT = 14;
+const PATTERN_COLUMN_COUNT = 8;
+const PATTERN_ROW_COUNT = 10;
 
 /** Wrapping paper that fills its parent. It is one image, because a repeating background prints as a bitmap. */
 export function PatternFill({ page, color }: { page: AlbumPage; color: CardColor }): VNode {

@@ -5,6 +5,16 @@ import { DoorPage } from '../pages/door-page';
 import { fitTextForPrint } from '../pages/fit-text';
 import styles from './print-album.module.css';
 
+/** The layouts' CSS backgrounds, which have no load event of their own. */
+const ARTWORK_PROPERTIES = ['--artwork-cassette', '--artwork-reel', '--artwork-street-map'];
+
+function requestArtwork(property: string): HTMLImageElement {
+  const image = new Image();
+  const cssUrl = getComputedStyle(document.documentElement).getPropertyValue(property);
+  image.src = cssUrl.slice('url('.length, -')'.length);
+  return image;
+}
+
 function waitForImage(image: HTMLImageElement): Promise<unknown> {
   // decode() would hold every photo's pixels in memory, and the PDF embeds the JPEG files as they are.
   return new Promise((resolve, reject) => {
@@ -29,6 +39,7 @@ export async function renderPrintAlbum(album: Album, container: HTMLElement): Pr
   );
   // Layout starts the font requests that `fonts.ready` then waits for.
   container.getBoundingClientRect();
-  await Promise.all([document.fonts.ready, ...Array.from(document.images, waitForImage)]);
+  const images = [...document.images, ...ARTWORK_PROPERTIES.map(requestArtwork)];
+  await Promise.all([document.fonts.ready, ...images.map(waitForImage)]);
   container.querySelectorAll<HTMLElement>('[data-page-body]').forEach(fitTextForPrint);
 }

@@ -11,7 +11,6 @@ import { withStagingDirectory } from '../media/media-store';
 import { createTemplateReader, renderPage } from '../pages/page-template';
 import type { AlbumSnapshot } from './album-snapshot';
 import type { PdfPrinter } from './pdf-printer';
-import { PRINT_ORIGIN } from './print-document';
 
 /** Stores the latest PDF of each calendar and viewer. */
 export class PdfCache {
@@ -48,7 +47,7 @@ export class PdfCache {
   private printSnapshot({ album, mediaFiles }: AlbumSnapshot, template: string): Promise<Buffer> {
     const assetDirectory = path.join(this.context.config.pageDirectory, 'assets');
     return this.printer.printPdf({
-      html: renderPage(template, { access: 'print', album }, PRINT_ORIGIN),
+      html: renderPage(template, { access: 'print', album }, ''),
       findFilePath: (urlPath) =>
         urlPath.startsWith('/assets/')
           ? path.join(assetDirectory, path.basename(urlPath))

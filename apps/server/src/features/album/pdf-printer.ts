@@ -14,7 +14,7 @@ async function launchBrowser({ chromiumPath, pdf }: PrinterConfig): Promise<Brow
     executablePath: findChromiumPath(chromiumPath),
     timeout: pdf.timeoutMs,
     // Without hinting, text has the same width when it is measured and when it is printed.
-    args: ['--font-render-hinting=none', '--host-resolver-rules=MAP * ~NOTFOUND'],
+    args: ['--font-render-hinting=none', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
     // On a signal the server drains its requests first, and then calls `closeBrowser`.
     handleSIGINT: false,
     handleSIGTERM: false,

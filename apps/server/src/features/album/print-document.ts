@@ -1,7 +1,10 @@
-import type { Browser, Route } from 'playwright-core';
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import staticFiles from '@fastify/static';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Browser } from 'playwright-core';
 
-/** `.invalid` never resolves: every response from this origin comes from `PrintDocument`. */
-export const PRINT_ORIGIN = 'https://album.invalid';
+const READ_PRINT_STATE = 'document.documentElement?.dataset.printState';
 
 export interface PrintDocument {
   html: string;
@@ -9,28 +12,49 @@ export interface PrintDocument {
   findFilePath: (urlPath: string) => string | undefined;
 }
 
-async function answerRequest(route: Route, { html, findFilePath }: PrintDocument): Promise<void> {
-  const { origin, pathname } = new URL(route.request().url());
-  if (origin !== PRINT_ORIGIN) return route.abort();
-  if (pathname === '/') return route.fulfill({ body: html, contentType: 'text/html; charset=utf-8' });
-  const filePath = findFilePath(pathname);
-  if (!filePath) return route.abort();
-  // The page reports a file that failed to load, which fails the job.
-  return route.fulfill({ path: filePath }).catch(() => route.abort());
+/** An HTTP proxy that serves `document` as `hostname`, and forwards nothing. */
+async function createDocumentProxy(hostname: string, document: PrintDocument): Promise<FastifyInstance> {
+  const proxy = Fastify({ forceCloseConnections: true });
+  await proxy.register(staticFiles, { serve: false });
+  proxy.get<{ Params: { '*': string } }>('/*', (request, reply) => {
+    if (request.host !== hostname) return reply.code(403).send();
+    const urlPath = `/${request.params['*']}`;
+    if (urlPath === '/') return reply.type('text/html; charset=utf-8').send(document.html);
+    const filePath = document.findFilePath(urlPath);
+    return filePath
+      ? reply.sendFile(path.basename(filePath), path.dirname(filePath))
+      : reply.code(404).send();
+  });
+  return proxy;
 }
 
-/** Prints in a new offline context, once the page has set `data-print-state` on its root element. */
-export async function printDocument(browser: Browser, document: PrintDocument): Promise<Buffer> {
-  const page = await browser.newPage({ offline: true, serviceWorkers: 'block' });
+async function printUrl(browser: Browser, url: string, proxyAddress: string): Promise<Buffer> {
+  const page = await browser.newPage({
+    // Without this rule, Chromium would connect to loopback addresses directly.
+    proxy: { server: proxyAddress, bypass: '<-loopback>' },
+    // Nothing is in view, so Chromium decodes no photo for the screen.
+    viewport: { width: 1, height: 1 },
+  });
   try {
     // The printer enforces one timeout for the whole job.
     page.setDefaultTimeout(0);
-    await page.route('**', (route) => answerRequest(route, document));
-    await page.goto(PRINT_ORIGIN, { waitUntil: 'commit' });
-    const printState = await page.locator('html[data-print-state]').getAttribute('data-print-state');
+    await page.goto(url, { waitUntil: 'commit' });
+    const printState = String(await (await page.waitForFunction(READ_PRINT_STATE)).jsonValue());
     if (printState !== 'ready') throw new Error(`data-print-state must be "ready", received "${printState}"`);
     return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
   } finally {
     await page.close();
+  }
+}
+
+/** Prints in a new browser context that can reach only `document`, once the page sets `data-print-state`. */
+export async function printDocument(browser: Browser, document: PrintDocument): Promise<Buffer> {
+  // The name is random, so another process on this host cannot read the document from the proxy.
+  const hostname = `${randomUUID()}.invalid`;
+  const proxy = await createDocumentProxy(hostname, document);
+  try {
+    return await printUrl(browser, `http://${hostname}`, await proxy.listen({ host: '127.0.0.1', port: 0 }));
+  } finally {
+    await proxy.close();
   }
 }
