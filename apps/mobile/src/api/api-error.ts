@@ -8,6 +8,7 @@ export type ApiErrorCode =
   | 'UNREACHABLE'
   | 'TIMEOUT'
   | 'INVALID_RESPONSE'
+  | 'SWAP_REFUSED'
   | 'MEDIA_FILE_MISSING'
   | 'MEDIA_NOT_DOWNLOADED';
 

@@ -18,6 +18,7 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   CALENDAR_NOT_SENT: 'Send this calendar first.',
   CALENDAR_LIMIT_REACHED: 'You have too many calendars. Delete one to make room.',
   DOOR_ALREADY_OPENED: 'That door has already been opened, so it can’t change any more.',
+  SWAP_REFUSED: 'This calendar has changed on another phone, so those doors couldn’t move.',
   SCHEDULE_LOCKED: 'The first door has unlocked, so the dates can’t change any more.',
   DATE_IN_PAST: 'That date has passed. Choose today or a later day.',
   MEDIA_LIMIT_REACHED: 'This calendar has no room for more photos or recordings.',

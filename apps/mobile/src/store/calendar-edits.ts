@@ -13,6 +13,15 @@ export function updateDoor(
   return { ...calendar, doors };
 }
 
+/** Selects by id, because a swap during an asynchronous step changes the door's index. */
+export function mapDoor(
+  calendar: LocalCalendar,
+  doorId: string,
+  update: (door: LocalDoor) => LocalDoor,
+): LocalCalendar {
+  return { ...calendar, doors: calendar.doors.map((door) => (door.id === doorId ? update(door) : door)) };
+}
+
 export function exchangeDoors(
   doors: LocalDoor[],
   { firstIndex, secondIndex }: SwapDoorsRequest,

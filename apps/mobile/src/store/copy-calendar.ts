@@ -1,6 +1,6 @@
 import { ApiError } from '../api/api-error';
 import { type DoorDraft, getMediaIds } from './door-draft';
-import type { LocalCalendar, LocalDoor, LocalMedia } from './local-calendar';
+import { createEmptyDoor, type LocalCalendar, type LocalDoor, type LocalMedia } from './local-calendar';
 import { getSourcePhotoIds } from './source-photos';
 
 /** Copies the doors and cover of `source` into `target`. The media gets new ids and shares its files. */
@@ -24,7 +24,7 @@ export function copyCalendarContent(
   }
 
   function copyDoor({ draft, prompt }: LocalDoor): LocalDoor {
-    return { id: createId(), draft: copyDraft(draft), prompt, retainedDraft: null, isDirty: draft !== null };
+    return { ...createEmptyDoor(createId()), draft: copyDraft(draft), prompt, isDirty: draft !== null };
   }
 
   // Source photos never reach the server from the copy, so they keep the ids that the compositions use.

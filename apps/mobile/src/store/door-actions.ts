@@ -1,8 +1,8 @@
 import type { Services } from '../services/services';
 import { type AppStore, clearFailures, updateCalendar } from './app-store';
-import { exchangeDoors, updateDoor } from './calendar-edits';
+import { exchangeDoors, mapDoor, updateDoor } from './calendar-edits';
 import type { DoorDraft } from './door-draft';
-import type { LocalDoor } from './local-calendar';
+import { isSent, type LocalDoor } from './local-calendar';
 
 export interface DoorActions {
   /** Replaces the door's draft, complete or not. Call it on every change. */
@@ -14,8 +14,8 @@ export interface DoorActions {
   /** Replaces the draft of door `toIndex` with the draft that door `fromIndex` has retained. */
   moveRetainedDraft: (calendarId: string, fromIndex: number, toIndex: number) => void;
   discardRetainedDraft: (calendarId: string, doorIndex: number) => void;
-  /** Marks the door's form as open until the returned function is called. */
-  beginDoorEditing: (calendarId: string, doorIndex: number) => () => void;
+  /** Marks the door's form as open until the returned function is called. An interrupted edit stays held back. */
+  beginDoorEditing: (calendarId: string, doorIndex: number) => (options?: { isInterrupted: boolean }) => void;
 }
 
 export function createDoorActions(store: AppStore, { createId }: Services): DoorActions {
@@ -30,6 +30,21 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
     clearFailures(store, [door.id]);
   }
 
+  function writeDraft(calendarId: string, doorIndex: number, fields: Partial<LocalDoor>): void {
+    const { calendars, openFormCounts } = store.getState();
+    const calendar = calendars[calendarId];
+    const door = calendar?.doors[doorIndex - 1];
+    if (!door) return;
+    const isHeldBack = isSent(calendar) && Boolean(openFormCounts[door.id]);
+    setDoorFields(calendarId, doorIndex, { ...fields, isDirty: true, isHeldBack });
+  }
+
+  function releaseDoor(calendarId: string, doorId: string): void {
+    updateCalendar(store, calendarId, (calendar) =>
+      mapDoor(calendar, doorId, (door) => (door.isHeldBack ? { ...door, isHeldBack: false } : door)),
+    );
+  }
+
   function changeOpenFormCount(doorId: string, change: number): void {
     store.setState(({ openFormCounts }) => ({
       openFormCounts: { ...openFormCounts, [doorId]: (openFormCounts[doorId] ?? 0) + change },
@@ -37,10 +52,8 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
   }
 
   return {
-    editDoor: (calendarId, doorIndex, draft) =>
-      setDoorFields(calendarId, doorIndex, { draft, isDirty: true }),
-    clearDoor: (calendarId, doorIndex) =>
-      setDoorFields(calendarId, doorIndex, { draft: null, prompt: null, isDirty: true }),
+    editDoor: (calendarId, doorIndex, draft) => writeDraft(calendarId, doorIndex, { draft }),
+    clearDoor: (calendarId, doorIndex) => writeDraft(calendarId, doorIndex, { draft: null, prompt: null }),
     setDoorPrompt: (calendarId, doorIndex, prompt) => setDoorFields(calendarId, doorIndex, { prompt }),
     swapDoors(calendarId, firstIndex, secondIndex) {
       if (firstIndex === secondIndex) return;
@@ -54,7 +67,7 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
     moveRetainedDraft(calendarId, fromIndex, toIndex) {
       const draft = getDoor(calendarId, fromIndex)?.retainedDraft;
       if (!draft || !getDoor(calendarId, toIndex)) return;
-      setDoorFields(calendarId, toIndex, { draft, isDirty: true });
+      writeDraft(calendarId, toIndex, { draft });
       setDoorFields(calendarId, fromIndex, { retainedDraft: null });
     },
     discardRetainedDraft: (calendarId, doorIndex) =>
@@ -63,7 +76,11 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
       const door = getDoor(calendarId, doorIndex);
       if (!door) return () => undefined;
       changeOpenFormCount(door.id, 1);
-      return () => changeOpenFormCount(door.id, -1);
+      return (options) => {
+        const isLastForm = store.getState().openFormCounts[door.id] === 1;
+        if (isLastForm && !options?.isInterrupted) releaseDoor(calendarId, door.id);
+        changeOpenFormCount(door.id, -1);
+      };
     },
   };
 }

@@ -53,10 +53,21 @@ export function useDoor(calendarId: string, doorIndex: number): LocalDoor | unde
   return useStore(useRuntime().store, ({ calendars }) => calendars[calendarId]?.doors[doorIndex - 1]);
 }
 
-/** Holds back the sync of a sent calendar's door while the calling component is mounted. */
+/** Holds back the edits of a sent calendar's door until the creator leaves the calling component. */
 export function useDoorEditing(calendarId: string, doorIndex: number): void {
-  const { beginDoorEditing } = useActions();
-  useEffect(() => beginDoorEditing(calendarId, doorIndex), [beginDoorEditing, calendarId, doorIndex]);
+  const { actions, services } = useRuntime();
+  useEffect(() => {
+    const endDoorEditing = actions.beginDoorEditing(calendarId, doorIndex);
+    // Android unmounts every screen when it destroys the activity of an app in the background.
+    let isInterrupted = false;
+    const unsubscribe = services.foreground.subscribe((isForeground) => {
+      isInterrupted = !isForeground;
+    });
+    return () => {
+      unsubscribe();
+      endDoorEditing({ isInterrupted });
+    };
+  }, [actions, services, calendarId, doorIndex]);
 }
 
 export function useDoorSyncState(calendarId: string, doorIndex: number): SyncState {

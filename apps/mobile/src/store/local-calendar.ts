@@ -17,6 +17,8 @@ export const localDoorSchema = z.object({
   retainedDraft: doorDraftSchema.nullable(),
   /** True from an edit until the server has confirmed that edit. */
   isDirty: z.boolean(),
+  /** True from an edit in the form of a sent calendar's door until the creator leaves that form. */
+  isHeldBack: z.boolean(),
 });
 export type LocalDoor = z.infer<typeof localDoorSchema>;
 
@@ -48,7 +50,7 @@ export const calendarHeaderSchema = z.object({
   /** Swaps that are applied to `doors` and not yet confirmed, oldest first. */
   pendingSwaps: z.array(swapDoorsRequestSchema),
   /** Why the server refused a swap or schedule change, which was then undone. */
-  revertReason: z.enum(['DOOR_ALREADY_OPENED', 'SCHEDULE_LOCKED', 'DATE_IN_PAST']).nullable(),
+  revertReason: z.enum(['DOOR_ALREADY_OPENED', 'SWAP_REFUSED', 'SCHEDULE_LOCKED', 'DATE_IN_PAST']).nullable(),
   /** The server's latest answer; null until the calendar is stored there. */
   server: creatorCalendarSchema.nullable(),
 });
@@ -62,11 +64,16 @@ export interface LocalCalendar extends CalendarHeader {
 }
 
 export function createEmptyDoor(id: string): LocalDoor {
-  return { id, draft: null, prompt: null, retainedDraft: null, isDirty: false };
+  return { id, draft: null, prompt: null, retainedDraft: null, isDirty: false, isHeldBack: false };
 }
 
 export function isSent(calendar: Pick<LocalCalendar, 'server'>): boolean {
   return calendar.server !== null && calendar.server.status !== 'draft';
+}
+
+/** Returns true when the server has not confirmed a swap or a field outside the doors. */
+export function hasUnsyncedHeader({ dirty, pendingSwaps }: LocalCalendar): boolean {
+  return Object.values(dirty).includes(true) || pendingSwaps.length > 0;
 }
 
 /** An opened empty door can still be filled, so it does not count. */

@@ -2,11 +2,12 @@ import type { DoorStyle, DoorType } from '@advent/domain/schemas/door';
 import type { ApiErrorCode } from '../api/api-error';
 import type { AppState } from './app-store';
 import { getDoorContent, getMediaIds, hasDraftInput } from './door-draft';
-import { isDoorOpened, type LocalCalendar, type LocalDoor } from './local-calendar';
+import { hasUnsyncedHeader, isDoorOpened, type LocalCalendar, type LocalDoor } from './local-calendar';
 import { memoizeByIdentity } from './memoize-by-identity';
 
+/** `unfinished`: an edit is held back, because the app ended before the creator left its form. */
 export type SyncState =
-  | { status: 'synced' | 'pending' }
+  | { status: 'synced' | 'pending' | 'unfinished' }
   | { status: 'uploading'; progress: number }
   | { status: 'needs-upload' | 'failed'; errorCode: ApiErrorCode };
 
@@ -85,14 +86,28 @@ function getRequiredMediaIds(calendar: LocalCalendar): string[] {
   return calendar.coverMediaId ? [calendar.coverMediaId, ...doorMediaIds] : doorMediaIds;
 }
 
-function getSyncState(state: AppState, ownIds: string[], mediaIds: string[], isDirty: boolean): SyncState {
+type EditStatus = 'synced' | 'pending' | 'unfinished';
+
+function getEditStatus({ openFormCounts }: AppState, doors: LocalDoor[], hasOtherEdits: boolean): EditStatus {
+  const dirtyDoors = doors.filter((door) => door.isDirty);
+  if (hasOtherEdits || dirtyDoors.some((door) => !door.isHeldBack || openFormCounts[door.id]))
+    return 'pending';
+  return dirtyDoors.length > 0 ? 'unfinished' : 'synced';
+}
+
+function getSyncState(
+  state: AppState,
+  ownIds: string[],
+  mediaIds: string[],
+  editStatus: EditStatus,
+): SyncState {
   const errorCode = ownIds.map((id) => state.failures[id]).find(Boolean);
   if (errorCode) return { status: 'failed', errorCode };
   const progress = mediaIds.map((id) => state.uploadProgress[id]).find((value) => value !== undefined);
   if (progress !== undefined) return { status: 'uploading', progress };
   const uploadErrorCode = mediaIds.map((id) => state.failures[id]).find(Boolean);
   if (uploadErrorCode) return { status: 'needs-upload', errorCode: uploadErrorCode };
-  return { status: isDirty ? 'pending' : 'synced' };
+  return { status: editStatus };
 }
 
 export function getDoorSyncState(state: AppState, calendarId: string, doorIndex: number): SyncState {
@@ -106,8 +121,22 @@ export function getDoorSyncState(state: AppState, calendarId: string, doorIndex:
     state,
     [door.id],
     getMediaIds(getDoorContent(door.draft)),
-    door.isDirty || isSwapPending,
+    getEditStatus(state, [door], isSwapPending),
   );
+}
+
+/** Returns the first door whose sync state matches `predicate`. */
+export function findDoorBySyncState(
+  state: AppState,
+  calendarId: string,
+  predicate: (syncState: SyncState) => boolean,
+): { index: number; syncState: SyncState } | undefined {
+  return state.calendars[calendarId]?.doors
+    .map((_door, offset) => ({
+      index: offset + 1,
+      syncState: getDoorSyncState(state, calendarId, offset + 1),
+    }))
+    .find(({ syncState }) => predicate(syncState));
 }
 
 /** While uploading, `progress` is the uploaded share of all the calendar's media. */
@@ -115,15 +144,11 @@ export function getCalendarSyncState(state: AppState, calendarId: string): SyncS
   const calendar = state.calendars[calendarId];
   if (!calendar) return { status: 'synced' };
   const mediaIds = getRequiredMediaIds(calendar);
-  const isDirty =
-    Object.values(calendar.dirty).includes(true) ||
-    calendar.pendingSwaps.length > 0 ||
-    calendar.doors.some((door) => door.isDirty);
   const syncState = getSyncState(
     state,
     [calendarId, ...calendar.doors.map(({ id }) => id)],
     mediaIds,
-    isDirty,
+    getEditStatus(state, calendar.doors, hasUnsyncedHeader(calendar)),
   );
   if (syncState.status !== 'uploading') return syncState;
   const uploadedCount = mediaIds.filter((id) => calendar.media[id]?.isUploaded).length;

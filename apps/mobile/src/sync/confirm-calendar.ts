@@ -1,5 +1,6 @@
 import { ApiError } from '../api/api-error';
 import { clearFailures } from '../store/app-store';
+import { hasUnsyncedHeader } from '../store/local-calendar';
 import { getCalendarSyncState } from '../store/selectors';
 import { pullCalendar } from './pull';
 import { pushCalendar } from './push';
@@ -20,9 +21,7 @@ function hasUnconfirmedEdits(context: SyncContext, calendarId: string): boolean 
   if ('errorCode' in syncState)
     throw new ApiError(syncState.errorCode, `calendar ${calendarId} failed to sync`);
   return (
-    Object.values(calendar.dirty).includes(true) ||
-    calendar.pendingSwaps.length > 0 ||
-    calendar.doors.some((door) => isDoorDue(state, calendar, door))
+    hasUnsyncedHeader(calendar) || calendar.doors.some((_door, offset) => isDoorDue(calendar, offset + 1))
   );
 }
 

@@ -1,12 +1,26 @@
 import { getErrorCode } from '../api/api-error';
 import { recordFailure, updateMedia } from '../store/app-store';
 import { createThumbnail, getMediaFileName } from '../store/import-media';
-import { runTransfer } from './run-transfer';
+import { MAX_TRANSFER_RETRY_COUNT, runTransfer, waitBeforeRetry } from './run-transfer';
 import type { SyncContext } from './sync-context';
 
 /** A failure under the plain media id would show as "needs upload". */
 function getFailureId(mediaId: string): string {
   return `download/${mediaId}`;
+}
+
+async function downloadWithRetries(context: SyncContext, path: string, fileName: string): Promise<void> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      await runTransfer(context, path, (transfer) =>
+        context.services.mediaFiles.downloadFile(fileName, transfer),
+      );
+      return;
+    } catch (error) {
+      if (retryCount === MAX_TRANSFER_RETRY_COUNT) throw error;
+      await waitBeforeRetry(context, retryCount);
+    }
+  }
 }
 
 /** Downloads one file that was added on another phone. Returns false when there is none. */
@@ -21,9 +35,7 @@ export async function downloadNext(context: SyncContext): Promise<boolean> {
   const { calendarId, media } = download;
   const fileName = getMediaFileName(media);
   try {
-    await runTransfer(context, `/api/calendars/${calendarId}/media/${media.id}`, (transfer) =>
-      services.mediaFiles.downloadFile(fileName, transfer),
-    );
+    await downloadWithRetries(context, `/api/calendars/${calendarId}/media/${media.id}`, fileName);
     const thumbnailFileName = await createThumbnail(services, media.kind, fileName);
     updateMedia(store, calendarId, media.id, { fileName, thumbnailFileName });
   } catch (error) {

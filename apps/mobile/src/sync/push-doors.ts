@@ -1,25 +1,40 @@
-import { getErrorCode, isTransientError } from '../api/api-error';
-import { type AppState, recordFailure, updateCalendar } from '../store/app-store';
-import { exchangeDoors } from '../store/calendar-edits';
+import { type ApiErrorCode, getErrorCode, isTransientError } from '../api/api-error';
+import { recordFailure, updateCalendar } from '../store/app-store';
+import { exchangeDoors, mapDoor } from '../store/calendar-edits';
 import { getDoorContent, getMediaIds } from '../store/door-draft';
-import { isSent, type LocalCalendar, type LocalDoor } from '../store/local-calendar';
+import { isDoorOpened, type LocalCalendar, type LocalDoor } from '../store/local-calendar';
 import { isCalendarGoneError } from './handle-rejection';
 import { areMediaUploaded, requeueUnknownMedia } from './media-readiness';
 import { addServerMedia, adoptServerContent, storeServerAnswer } from './merge-calendar';
 import { getCalendar, type SyncContext } from './sync-context';
 
-/** A sent calendar's door waits while its form is open, so the recipient never sees it half-written. */
-export function isDoorDue(state: AppState, calendar: LocalCalendar, door: LocalDoor): boolean {
-  return door.isDirty && !(isSent(calendar) && state.openFormCounts[door.id]);
+/** A held-back edit of an opened door is due: the server refuses it, and it becomes the retained draft. */
+export function isDoorDue(calendar: LocalCalendar, doorIndex: number): boolean {
+  const door = calendar.doors[doorIndex - 1];
+  return door !== undefined && door.isDirty && (!door.isHeldBack || isDoorOpened(calendar, doorIndex));
 }
 
-/** Selects by id, because a swap during the request changes the door's index. */
-function mapDoor(
-  calendar: LocalCalendar,
-  doorId: string,
-  update: (door: LocalDoor) => LocalDoor,
-): LocalCalendar {
-  return { ...calendar, doors: calendar.doors.map((door) => (door.id === doorId ? update(door) : door)) };
+/** Undoes every pending swap, because the later ones were chosen with the refused one in effect. */
+async function revertSwaps(
+  { api, store }: SyncContext,
+  calendarId: string,
+  revertReason: LocalCalendar['revertReason'],
+): Promise<void> {
+  const server = await api.getCalendar(calendarId);
+  updateCalendar(store, calendarId, (calendar) => ({
+    ...calendar,
+    server,
+    doors: calendar.pendingSwaps.reduceRight((doors, item) => exchangeDoors(doors, item), calendar.doors),
+    pendingSwaps: [],
+    revertReason,
+  }));
+}
+
+/** Returns the code of a refusal that concerns only its own request, and rethrows any other error. */
+function getRefusalCode(error: unknown): ApiErrorCode {
+  const code = getErrorCode(error);
+  if (code === null || isTransientError(error) || isCalendarGoneError(error)) throw error;
+  return code;
 }
 
 export async function pushSwaps(context: SyncContext, calendarId: string): Promise<void> {
@@ -37,16 +52,9 @@ export async function pushSwaps(context: SyncContext, calendarId: string): Promi
         ),
       );
     } catch (error) {
-      if (getErrorCode(error) !== 'DOOR_ALREADY_OPENED') throw error;
-      const server = await api.getCalendar(calendarId);
-      // The later swaps were chosen with the refused one in effect, so they are undone too.
-      updateCalendar(store, calendarId, (calendar) => ({
-        ...calendar,
-        server,
-        doors: calendar.pendingSwaps.reduceRight((doors, item) => exchangeDoors(doors, item), calendar.doors),
-        pendingSwaps: [],
-        revertReason: 'DOOR_ALREADY_OPENED',
-      }));
+      // A swap that stayed pending would block every later push and merge.
+      const isOpened = getRefusalCode(error) === 'DOOR_ALREADY_OPENED';
+      await revertSwaps(context, calendarId, isOpened ? 'DOOR_ALREADY_OPENED' : 'SWAP_REFUSED');
     }
   }
 }
@@ -86,8 +94,7 @@ async function pushDoor(
       return storeServerAnswer(confirmed, server);
     });
   } catch (error) {
-    const code = getErrorCode(error);
-    if (code === null || isTransientError(error) || isCalendarGoneError(error)) throw error;
+    const code = getRefusalCode(error);
     if (code === 'DOOR_ALREADY_OPENED') return restoreOpenedDoor(context, calendarId, doorIndex, sent.id);
     if (requeueUnknownMedia(context, calendarId, getMediaIds(content), error)) return;
     const isEditedSince = !getCalendar(context, calendarId)?.doors.includes(sent);
@@ -105,7 +112,7 @@ export async function pushDoors(context: SyncContext, calendarId: string): Promi
     if (!door || calendar.dirty.settings || calendar.pendingSwaps.length > 0) return;
 
     const hasMedia = areMediaUploaded(calendar, getMediaIds(getDoorContent(door.draft)));
-    if (isDoorDue(state, calendar, door) && hasMedia && !state.failures[door.id]) {
+    if (isDoorDue(calendar, doorIndex) && hasMedia && !state.failures[door.id]) {
       await pushDoor(context, calendarId, doorIndex, door);
     }
   }

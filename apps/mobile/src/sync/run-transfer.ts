@@ -3,6 +3,12 @@ import { getAuthorizationHeaders } from '../api/owner-key';
 import type { FileTransfer } from '../services/media';
 import type { SyncContext } from './sync-context';
 
+export const MAX_TRANSFER_RETRY_COUNT = 3;
+
+export function waitBeforeRetry({ timings }: SyncContext, retryCount: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, timings.retryDelayMs * 2 ** retryCount));
+}
+
 /** Runs a transfer for as long as it makes progress; the request timeout does not apply to files. */
 export async function runTransfer<T>(
   { services, timings }: SyncContext,

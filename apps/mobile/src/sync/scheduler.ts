@@ -46,8 +46,14 @@ export function startScheduler(context: SyncContext): () => void {
 
   async function pullIfNeeded(): Promise<void> {
     if (!needsPull) return;
-    await pullCalendars(context);
+    // Cleared before the request, so that a resume during it causes another pull.
     needsPull = false;
+    try {
+      await pullCalendars(context);
+    } catch (error) {
+      needsPull = true;
+      throw error;
+    }
   }
 
   /** Returns false after a transient failure. One calendar's failure does not hold back the others. */

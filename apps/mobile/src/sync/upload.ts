@@ -6,10 +6,8 @@ import { getDoorContent, getMediaIds } from '../store/door-draft';
 import type { LocalCalendar } from '../store/local-calendar';
 import { isCalendarGoneError } from './handle-rejection';
 import { pullCalendar } from './pull';
-import { runTransfer } from './run-transfer';
+import { MAX_TRANSFER_RETRY_COUNT, runTransfer, waitBeforeRetry } from './run-transfer';
 import { getCalendar, type SyncContext } from './sync-context';
-
-const MAX_RETRY_COUNT = 3;
 
 interface Upload {
   calendarId: string;
@@ -76,8 +74,9 @@ async function sendWithRetries(context: SyncContext, upload: Upload): Promise<vo
       const isCalendarGone = isCalendarGoneError(error);
       if (isCalendarGone) await context.enqueueRequest(() => pullCalendar(context, upload.calendarId));
       if (!isQueued(context, upload)) return;
-      if (retryCount === MAX_RETRY_COUNT || !(isCalendarGone || isTransientError(error))) throw error;
-      await new Promise((resolve) => setTimeout(resolve, context.timings.retryDelayMs * 2 ** retryCount));
+      if (retryCount === MAX_TRANSFER_RETRY_COUNT || !(isCalendarGone || isTransientError(error)))
+        throw error;
+      await waitBeforeRetry(context, retryCount);
     }
   }
 }

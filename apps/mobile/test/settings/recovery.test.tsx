@@ -47,6 +47,28 @@ test('a second install shows the same calendars and purchases', async () => {
   expect(await screen.findByText('1 purchase')).toBeOnTheScreen();
 });
 
+test('the welcome screen leads to the code entry', async () => {
+  const { device, runtime } = await createSecondInstall();
+  await renderApp(device, runtime);
+
+  await pressButton('I have a recovery code');
+
+  expect(await screen.findByLabelText('Recovery code')).toBeOnTheScreen();
+});
+
+test('a second attempt completes a recovery whose pull failed', async () => {
+  const { code } = await createFirstInstall();
+  const { device, enterCode } = await createSecondInstall();
+  const removeFailure = device.network.refuse(/GET \/api\/calendars$/, 'SERVER_BUSY');
+  await enterCode(code);
+  await screen.findByText(/We’re having trouble on our side/);
+  removeFailure();
+
+  await pressButton('Bring back my calendars');
+
+  expect(await screen.findByRole('button', { name: /^Our December/ })).toBeOnTheScreen();
+});
+
 test('a second install downloads the media', async () => {
   const { code, calendarId } = await createFirstInstall();
   const { device, runtime, enterCode } = await createSecondInstall();

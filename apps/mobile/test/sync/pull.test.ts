@@ -35,6 +35,21 @@ test('adopts a door that was edited on another phone', async () => {
   });
 });
 
+test('pulls again when the app resumes during a pull', async () => {
+  const { device, calendarId } = await createSyncedDraft();
+  const pull = device.network.hold(/GET \/api\/calendars$/, 'response');
+  const runtime = await device.startRuntime();
+  await pull.reached;
+  await runtime.api.upsertDoor(calendarId, 2, { type: 'question', text: 'Remote' });
+
+  device.services.foreground.setValue(true);
+  pull.release();
+
+  await waitUntil(() =>
+    expect(getLocalDoor(runtime, calendarId, 2)?.draft).toMatchObject({ text: 'Remote' }),
+  );
+});
+
 test('does not overwrite edits made during a pull', async () => {
   const { device, runtime, calendarId } = await createSyncedDraft();
   await runtime.api.upsertDoor(calendarId, 2, { type: 'question', text: 'Remote' });
@@ -163,6 +178,22 @@ describe('on a second install', () => {
         `${first.mediaId}.jpg`,
         `thumbnail-${first.mediaId}.jpg`,
       ]),
+    );
+  });
+
+  test('repeats a failed download', async () => {
+    const { device, calendarId, mediaId } = await createSyncedDraft();
+    const secondDevice = await createTestDevice();
+    const removeFailure = secondDevice.network.intercept(/GET .*\/media\//, async () => {
+      removeFailure();
+      throw new TypeError('Network request failed');
+    });
+    const runtime = await secondDevice.startRuntime();
+
+    await runtime.sync.recoverOwner(await getOwnerKey(device.services));
+
+    await waitUntil(() =>
+      expect(getLocalCalendar(runtime, calendarId)?.media[mediaId]?.fileName).toBe(`${mediaId}.jpg`),
     );
   });
 

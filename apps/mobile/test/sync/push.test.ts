@@ -1,3 +1,5 @@
+import { calendarSettingsSchema } from '@advent/domain/schemas/calendar';
+import { SAMPLE_SETTINGS } from '../../../mobile-dev/src/sample-settings';
 import { createDraft } from '../support/test-calendars';
 import { createTestDevice } from '../support/test-device';
 import {
@@ -168,4 +170,14 @@ test('marks a refused door as failed and still pushes the later doors', async ()
 
   await waitForDoorState(runtime, calendarId, 1, { status: 'failed', errorCode: 'INVALID_REQUEST' });
   await waitForDoorState(runtime, calendarId, 2, { status: 'synced' });
+});
+
+test('undoes a swap with a door that another phone has removed', async () => {
+  const { runtime, calendarId } = await createSyncedDraft();
+  await runtime.api.upsertCalendar(calendarId, calendarSettingsSchema.parse(SAMPLE_SETTINGS));
+
+  runtime.actions.swapDoors(calendarId, 1, 30);
+  await waitUntilSynced(runtime, calendarId);
+
+  expect(getLocalDoor(runtime, calendarId, 1)?.draft).toMatchObject({ text: 'One' });
 });

@@ -5,6 +5,7 @@ import type { DoorSummary, SyncState } from '../../store/selectors';
 const SYNC_LABELS: Record<SyncState['status'], string | null> = {
   synced: null,
   pending: 'waiting to sync',
+  unfinished: 'unfinished edit',
   uploading: 'uploading',
   'needs-upload': 'needs upload',
   failed: 'not saved',

@@ -37,7 +37,8 @@ export function DoorTileBadge({ door, syncState }: DoorTileBadgeProps): ReactEle
   if (syncState.status === 'needs-upload') return renderStrip('Needs upload', true);
   if (syncState.status === 'failed') return renderStrip('Not saved', true);
   if (syncState.status === 'uploading') return renderStrip(`${Math.round(syncState.progress * 100)}%`, false);
-  if (door.status === 'incomplete') return renderStrip('Unfinished', false);
+  if (door.status === 'incomplete' || syncState.status === 'unfinished')
+    return renderStrip('Unfinished', false);
   if (syncState.status === 'synced' && !door.isOpened) return null;
 
   const Icon = door.isOpened ? Check : CloudUpload;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { getErrorCodeText } from '../../api/error-text';
@@ -10,7 +11,14 @@ import { Banner } from '../../components/banner';
 import type { CalendarProps } from '../../components/calendar-route';
 import { ConnectionBanner } from '../../components/connection-banner';
 import { useRuntime } from '../../runtime-context';
-import { useCalendarSyncState, useConnection, useDoorSummaries, useToday } from '../../store/hooks';
+import {
+  useAppState,
+  useCalendarSyncState,
+  useConnection,
+  useDoorSummaries,
+  useToday,
+} from '../../store/hooks';
+import { findDoorBySyncState } from '../../store/selectors';
 
 export function EditorNotices({ calendar }: CalendarProps): ReactElement {
   const { id, settings, revertReason } = calendar;
@@ -19,6 +27,9 @@ export function EditorNotices({ calendar }: CalendarProps): ReactElement {
   const isOffline = useConnection() === 'offline';
   const today = useToday(settings.timeZone);
   const retainedDoor = useDoorSummaries(id).find((door) => door.hasRetainedDraft);
+  const unfinishedDoor = useAppState((state) =>
+    findDoorBySyncState(state, id, ({ status }) => status === 'unfinished'),
+  );
 
   return (
     <>
@@ -49,10 +60,27 @@ export function EditorNotices({ calendar }: CalendarProps): ReactElement {
           }}
         />
       )}
+      {unfinishedDoor && (
+        <Banner
+          icon={PencilLine}
+          title={`Your edit to door ${unfinishedDoor.index} isn’t finished.`}
+          message={`${settings.recipientName} won’t see it until you save it.`}
+          action={{
+            label: 'Finish the edit',
+            onPress: () => {
+              router.navigate(`/calendars/${id}/doors/${unfinishedDoor.index}`);
+            },
+          }}
+        />
+      )}
       {retainedDoor && (
         <Banner
           icon={DoorOpen}
-          title={`Door ${retainedDoor.index} was opened before your edit arrived.`}
+          title={
+            retainedDoor.isOpened
+              ? `Door ${retainedDoor.index} was opened before your edit arrived.`
+              : `Door ${retainedDoor.index} was changed on another phone.`
+          }
           message="We kept the edit, so you can use it in another door."
           action={{
             label: 'See the edit',

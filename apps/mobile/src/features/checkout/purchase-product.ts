@@ -1,9 +1,10 @@
-import { getErrorCode } from '../../api/api-error';
+import { ApiError, getErrorCode } from '../../api/api-error';
 import type { Runtime } from '../../runtime';
 import type { PurchaseIntent } from '../../services/billing';
 import { isSent } from '../../store/local-calendar';
 import { getIntentKey, removeIntent, saveIntent } from '../../store/purchase-store';
 import { replayTransactions, settleTransaction } from './settle-transactions';
+import { PURCHASES_QUERY_KEY } from './use-purchase-list';
 
 /** `credited`: the payment succeeded, but the calendar could not take the product. */
 export type CheckoutOutcome =
@@ -18,7 +19,7 @@ function hasProduct({ store }: Runtime, { product, calendarId }: PurchaseIntent)
 async function spendCredit({ api, actions, queryClient }: Runtime, intent: PurchaseIntent): Promise<void> {
   const applyProduct = intent.product === 'send' ? api.sendCalendar : api.keepCalendar;
   actions.applyServerCalendar(await applyProduct(intent.calendarId, { useCredit: true }));
-  await queryClient.invalidateQueries({ queryKey: ['purchases'] });
+  await queryClient.invalidateQueries({ queryKey: PURCHASES_QUERY_KEY });
 }
 
 async function purchaseFromStore(runtime: Runtime, intent: PurchaseIntent): Promise<CheckoutOutcome> {
@@ -38,7 +39,7 @@ async function purchaseFromStore(runtime: Runtime, intent: PurchaseIntent): Prom
 
 /** Pays with an unfinished transaction, else with a credit, and only otherwise opens the store. */
 export async function purchaseProduct(runtime: Runtime, intent: PurchaseIntent): Promise<CheckoutOutcome> {
-  const { api, sync } = runtime;
+  const { api, store, sync } = runtime;
   const { isStoreReachable, failures } = await replayTransactions(runtime);
   const hasUnverifiedPayment = failures.some(
     ({ transaction, error }) =>
@@ -46,8 +47,11 @@ export async function purchaseProduct(runtime: Runtime, intent: PurchaseIntent):
   );
   if (hasUnverifiedPayment) return 'unverified';
 
-  // The pull reveals a purchase made on another phone.
+  // The pull reveals a purchase or deletion made on another phone, and a purge.
   await sync.refresh();
+  if (!(intent.calendarId in store.getState().calendars)) {
+    throw new ApiError('CALENDAR_ENDED', `calendar ${intent.calendarId} has been deleted`);
+  }
   if (hasProduct(runtime, intent)) return 'completed';
   if (intent.product === 'send') await sync.confirmCalendar(intent.calendarId);
 

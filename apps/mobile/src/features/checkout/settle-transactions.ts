@@ -2,6 +2,7 @@ import { getErrorCode } from '../../api/api-error';
 import type { Runtime } from '../../runtime';
 import type { PaidTransaction } from '../../services/billing';
 import { removeIntent, saveIntent } from '../../store/purchase-store';
+import { PURCHASES_QUERY_KEY } from './use-purchase-list';
 
 /** Resolves once the server's ledger has `transaction`. */
 async function recordTransaction(runtime: Runtime, transaction: PaidTransaction): Promise<void> {
@@ -29,7 +30,7 @@ export async function settleTransaction(runtime: Runtime, transaction: PaidTrans
   await sync.refresh();
   await services.billing.finishTransaction(transaction);
   await removeIntent(purchaseStore, transaction);
-  await queryClient.invalidateQueries({ queryKey: ['purchases'] });
+  await queryClient.invalidateQueries({ queryKey: PURCHASES_QUERY_KEY });
 }
 
 interface ReplayResult {

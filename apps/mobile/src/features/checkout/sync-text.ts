@@ -9,6 +9,7 @@ export function getSyncReason(syncState: SyncState): string | null {
       return 'Saving your doors…';
     case 'uploading':
       return `Uploading photos and recordings… ${Math.floor(syncState.progress * 100)}%`;
+    case 'unfinished':
     case 'needs-upload':
     case 'failed':
       return 'You can pay once every door is saved.';

@@ -19,14 +19,14 @@ import { useTheme } from '../../theme/use-theme';
 const ENVELOPE = drawEnvelope();
 const MAX_ENVELOPE_WIDTH = 290;
 
-/** Home without calendars. Settings stays reachable for entering a recovery code. */
+/** Home without calendars. */
 export function WelcomeView(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
-  const envelopeWidth = Math.min(MAX_ENVELOPE_WIDTH, width * 0.74, (height - 280) * 0.52);
+  const envelopeWidth = Math.min(MAX_ENVELOPE_WIDTH, width * 0.74, (height - 320) * 0.52);
 
   return (
     <View style={styles.screen}>
@@ -67,13 +67,15 @@ export function WelcomeView(): ReactElement {
           </Text>
         </View>
       </ScrollView>
-      <Button
-        label="Create a calendar"
-        style={[styles.button, { marginBottom: insets.bottom + 12 }]}
-        onPress={() => {
-          router.navigate('/new');
-        }}
-      />
+      <View style={[styles.buttons, { marginBottom: insets.bottom + 4 }]}>
+        <Button label="Create a calendar" onPress={() => router.navigate('/new')} />
+        <Button
+          label="I have a recovery code"
+          variant="plain"
+          isCompact
+          onPress={() => router.navigate('/settings/enter-code')}
+        />
+      </View>
     </View>
   );
 }
@@ -99,5 +101,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 28,
     paddingVertical: 12,
   },
-  button: { marginHorizontal: SCREEN_PADDING, marginTop: 4 },
+  buttons: { gap: 4, marginHorizontal: SCREEN_PADDING, marginTop: 4 },
 }));

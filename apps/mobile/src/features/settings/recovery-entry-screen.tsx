@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { getErrorText } from '../../api/error-text';
-import { getOwnerKey } from '../../api/owner-key';
 import { Button } from '../../components/button';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
@@ -14,18 +13,17 @@ import { useConnection } from '../../store/hooks';
 import { parseRecoveryCode, RECOVERY_CODE_LENGTH, type RecoveryCodeError } from './recovery-code';
 
 const MAX_INPUT_LENGTH = 120;
-const ERROR_TEXTS: Record<RecoveryCodeError | 'own-code', string> = {
+const ERROR_TEXTS: Record<RecoveryCodeError, string> = {
   length: `A recovery code has ${RECOVERY_CODE_LENGTH} letters and numbers, in seven groups of four.`,
   checksum: 'That isn’t quite right. Check each character and try again.',
-  'own-code': 'This phone already uses that code.',
 };
 
 /** Resolves with the reason that `input` was refused, or null after a recovery. */
-async function recoverCalendars({ actions, services, sync }: Runtime, input: string): Promise<string | null> {
+async function recoverCalendars({ actions, sync }: Runtime, input: string): Promise<string | null> {
   const result = parseRecoveryCode(input);
   if ('error' in result) return ERROR_TEXTS[result.error];
-  if (result.ownerKey === (await getOwnerKey(services))) return ERROR_TEXTS['own-code'];
 
+  // The phone's own code is accepted, because an earlier attempt can have failed after it saved the key.
   await sync.recoverOwner(result.ownerKey);
   actions.setPreferences({ hasViewedRecoveryCode: true });
   router.dismissTo('/');

@@ -7,7 +7,7 @@ import type { Runtime } from '../../runtime';
 import { useRuntime } from '../../runtime-context';
 import { useTheme } from '../../theme/use-theme';
 import { replayTransactions } from '../checkout/settle-transactions';
-import { usePurchaseList } from '../checkout/use-purchase-list';
+import { PURCHASES_QUERY_KEY, usePurchaseList } from '../checkout/use-purchase-list';
 import { describePurchases } from './purchase-text';
 
 const RECOVERY_HINT = 'To bring back calendars from another phone, enter its recovery code.';
@@ -16,7 +16,7 @@ async function restorePurchases(runtime: Runtime): Promise<{ title: string; mess
   const { isStoreReachable, failures } = await replayTransactions(runtime);
   await runtime.sync.refresh();
   const purchaseList = await runtime.api.listPurchases();
-  runtime.queryClient.setQueryData(['purchases'], purchaseList);
+  runtime.queryClient.setQueryData(PURCHASES_QUERY_KEY, purchaseList);
 
   if (failures.length > 0) {
     return { title: 'A payment isn’t confirmed yet', message: 'We’ll try again each time you open the app.' };
