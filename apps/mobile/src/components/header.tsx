@@ -26,7 +26,7 @@ export function Header({
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" isCentered numberOfLines={1}>
+        <Text role="heading" variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
         {subtitle ? (

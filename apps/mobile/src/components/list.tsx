@@ -44,7 +44,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {Icon && <Icon size={20} color={colors[color]} />}
-      <View style={styles.labels}>
+      <View style={[styles.labels, !onPress && !value && styles.controlLabels]}>
         <Text color={color}>{label}</Text>
         {detail ? (
           <Text variant="caption" color="textMuted">
@@ -61,7 +61,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, !value && styles.controlRow]}>{content}</View>;
   return (
     <Touchable
       role={role}
@@ -89,6 +89,9 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 2 },
+  // With large text, a wide control such as a date picker moves below its label.
+  controlRow: { flexWrap: 'wrap', alignContent: 'center' },
+  controlLabels: { minWidth: '33%' },
   value: { maxWidth: '55%', textAlign: 'right' },
   chevron: { marginLeft: -8, marginRight: -4 },
 }));

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   // With large text, Send wraps onto a row of its own.
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 8, marginLeft: -8 },
   button: {
-    flexGrow: 1,
+    flexGrow: 2,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: DISABLED_OPACITY },
   label: { fontFamily: FONTS.semiBold, fontSize: 12.5, lineHeight: 16 },
-  send: { flexGrow: 0.5, marginLeft: 8 },
+  send: { flexGrow: 1, marginLeft: 8 },
 });

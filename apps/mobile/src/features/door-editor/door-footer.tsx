@@ -65,7 +65,7 @@ export function DoorFooter({ door }: { door: DoorContext }): ReactElement {
 const useStyles = createStyles((colors) => ({
   separator: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, backgroundColor: colors.border },
   hint: { marginVertical: -4 },
-  buttons: { flexDirection: 'row', gap: 10 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   saveButton: { flex: 2 },
   nextButton: { flex: 3 },
 }));
