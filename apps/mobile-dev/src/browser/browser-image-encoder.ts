@@ -8,7 +8,12 @@ export const browserImageEncoder: ImageEncoder = {
     const width = Math.round(bitmap.width * scale);
     const height = Math.round(bitmap.height * scale);
     const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    const context = canvas.getContext('2d');
+    if (!context) throw new Error('OffscreenCanvas has no 2d context');
+    // JPEG has no alpha channel, so transparent pixels would become black.
+    context.fillStyle = format === 'jpeg' ? 'white' : 'transparent';
+    context.fillRect(0, 0, width, height);
+    context.drawImage(bitmap, 0, 0, width, height);
     return {
       uri: URL.createObjectURL(await canvas.convertToBlob({ type: `image/${format}` })),
       width,

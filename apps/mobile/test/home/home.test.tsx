@@ -11,7 +11,7 @@ test('acceptance 1: a fresh install shows an empty Home with one create button',
 
   expect(await screen.findByRole('heading', { name: /A little surprise/ })).toBeOnTheScreen();
   const buttonLabels = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
-  expect(buttonLabels).toEqual(['Settings', 'Create a calendar']);
+  expect(buttonLabels).toEqual(['Settings', 'Create a calendar', 'I have a recovery code']);
 });
 
 test('a draft card shows its progress and opens the editor', async () => {
