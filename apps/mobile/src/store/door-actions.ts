@@ -14,7 +14,7 @@ export interface DoorActions {
   /** Replaces the draft of door `toIndex` with the draft that door `fromIndex` has retained. */
   moveRetainedDraft: (calendarId: string, fromIndex: number, toIndex: number) => void;
   discardRetainedDraft: (calendarId: string, doorIndex: number) => void;
-  /** Marks the door's form as open until the returned function is called. An interrupted edit stays held back. */
+  /** Marks the door's form as open until the returned function is called. An interrupted edit stays deferred. */
   beginDoorEditing: (calendarId: string, doorIndex: number) => (options?: { isInterrupted: boolean }) => void;
 }
 
@@ -35,13 +35,13 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
     const calendar = calendars[calendarId];
     const door = calendar?.doors[doorIndex - 1];
     if (!door) return;
-    const isHeldBack = isSent(calendar) && Boolean(openFormCounts[door.id]);
-    setDoorFields(calendarId, doorIndex, { ...fields, isDirty: true, isHeldBack });
+    const isSyncDeferred = isSent(calendar) && Boolean(openFormCounts[door.id]);
+    setDoorFields(calendarId, doorIndex, { ...fields, isDirty: true, isSyncDeferred });
   }
 
-  function releaseDoor(calendarId: string, doorId: string): void {
+  function resumeDoorSync(calendarId: string, doorId: string): void {
     updateCalendar(store, calendarId, (calendar) =>
-      mapDoor(calendar, doorId, (door) => (door.isHeldBack ? { ...door, isHeldBack: false } : door)),
+      mapDoor(calendar, doorId, (door) => (door.isSyncDeferred ? { ...door, isSyncDeferred: false } : door)),
     );
   }
 
@@ -78,7 +78,7 @@ export function createDoorActions(store: AppStore, { createId }: Services): Door
       changeOpenFormCount(door.id, 1);
       return (options) => {
         const isLastForm = store.getState().openFormCounts[door.id] === 1;
-        if (isLastForm && !options?.isInterrupted) releaseDoor(calendarId, door.id);
+        if (isLastForm && !options?.isInterrupted) resumeDoorSync(calendarId, door.id);
         changeOpenFormCount(door.id, -1);
       };
     },

@@ -53,7 +53,7 @@ export function useDoor(calendarId: string, doorIndex: number): LocalDoor | unde
   return useStore(useRuntime().store, ({ calendars }) => calendars[calendarId]?.doors[doorIndex - 1]);
 }
 
-/** Holds back the edits of a sent calendar's door until the creator leaves the calling component. */
+/** Defers the sync of a sent calendar's door until the creator leaves the calling component. */
 export function useDoorEditing(calendarId: string, doorIndex: number): void {
   const { actions, services } = useRuntime();
   useEffect(() => {

@@ -18,7 +18,7 @@ export const localDoorSchema = z.object({
   /** True from an edit until the server has confirmed that edit. */
   isDirty: z.boolean(),
   /** True from an edit in the form of a sent calendar's door until the creator leaves that form. */
-  isHeldBack: z.boolean(),
+  isSyncDeferred: z.boolean(),
 });
 export type LocalDoor = z.infer<typeof localDoorSchema>;
 
@@ -64,7 +64,7 @@ export interface LocalCalendar extends CalendarHeader {
 }
 
 export function createEmptyDoor(id: string): LocalDoor {
-  return { id, draft: null, prompt: null, retainedDraft: null, isDirty: false, isHeldBack: false };
+  return { id, draft: null, prompt: null, retainedDraft: null, isDirty: false, isSyncDeferred: false };
 }
 
 export function isSent(calendar: Pick<LocalCalendar, 'server'>): boolean {

@@ -22,7 +22,7 @@ function fillNextPhotoSlot(calendar: LocalCalendar, mediaId: string): LocalCalen
   if (doorIndex === undefined) return calendar;
   const doorStyle = calendar.doors[doorIndex - 1]?.draft?.doorStyle;
   const draft = createDoorDraft({ type: 'photo', mediaIds: [mediaId], ...(doorStyle && { doorStyle }) });
-  return updateDoor(calendar, doorIndex, { draft, isDirty: true, isHeldBack: false });
+  return updateDoor(calendar, doorIndex, { draft, isDirty: true, isSyncDeferred: false });
 }
 
 export function createMediaActions(store: AppStore, services: Services): MediaActions {

@@ -5,7 +5,7 @@ import { getDoorContent, getMediaIds, hasDraftInput } from './door-draft';
 import { hasUnsyncedHeader, isDoorOpened, type LocalCalendar, type LocalDoor } from './local-calendar';
 import { memoizeByIdentity } from './memoize-by-identity';
 
-/** `unfinished`: an edit is held back, because the app ended before the creator left its form. */
+/** `unfinished`: an edit is deferred, because the app ended before the creator left its form. */
 export type SyncState =
   | { status: 'synced' | 'pending' | 'unfinished' }
   | { status: 'uploading'; progress: number }
@@ -90,7 +90,7 @@ type EditStatus = 'synced' | 'pending' | 'unfinished';
 
 function getEditStatus({ openFormCounts }: AppState, doors: LocalDoor[], hasOtherEdits: boolean): EditStatus {
   const dirtyDoors = doors.filter((door) => door.isDirty);
-  if (hasOtherEdits || dirtyDoors.some((door) => !door.isHeldBack || openFormCounts[door.id]))
+  if (hasOtherEdits || dirtyDoors.some((door) => !door.isSyncDeferred || openFormCounts[door.id]))
     return 'pending';
   return dirtyDoors.length > 0 ? 'unfinished' : 'synced';
 }

@@ -35,7 +35,7 @@ export function adoptServerContent(door: LocalDoor, content: DoorContent | null)
   const localContent = getDoorContent(door.draft);
   // The JSON round trip drops undefined fields, as the request did.
   if (isEqual(JSON.parse(JSON.stringify(localContent)), content)) {
-    return door.isDirty ? { ...door, isDirty: false, isHeldBack: false } : door;
+    return door.isDirty ? { ...door, isDirty: false, isSyncDeferred: false } : door;
   }
   const hasUnsyncedInput = hasDraftInput(door.draft) && (door.isDirty || localContent === null);
   return {
@@ -43,7 +43,7 @@ export function adoptServerContent(door: LocalDoor, content: DoorContent | null)
     draft: content && createDoorDraft(content),
     retainedDraft: hasUnsyncedInput ? door.draft : door.retainedDraft,
     isDirty: false,
-    isHeldBack: false,
+    isSyncDeferred: false,
   };
 }
 

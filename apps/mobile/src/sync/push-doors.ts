@@ -8,10 +8,10 @@ import { areMediaUploaded, requeueUnknownMedia } from './media-readiness';
 import { addServerMedia, adoptServerContent, storeServerAnswer } from './merge-calendar';
 import { getCalendar, type SyncContext } from './sync-context';
 
-/** A held-back edit of an opened door is due: the server refuses it, and it becomes the retained draft. */
+/** A deferred edit of an opened door is due: the server refuses it, and it becomes the retained draft. */
 export function isDoorDue(calendar: LocalCalendar, doorIndex: number): boolean {
   const door = calendar.doors[doorIndex - 1];
-  return door !== undefined && door.isDirty && (!door.isHeldBack || isDoorOpened(calendar, doorIndex));
+  return door !== undefined && door.isDirty && (!door.isSyncDeferred || isDoorOpened(calendar, doorIndex));
 }
 
 /** Undoes every pending swap, because the later ones were chosen with the refused one in effect. */
@@ -78,27 +78,27 @@ async function pushDoor(
   context: SyncContext,
   calendarId: string,
   doorIndex: number,
-  sent: LocalDoor,
+  snapshot: LocalDoor,
 ): Promise<void> {
   const { api, store } = context;
-  const content = getDoorContent(sent.draft);
+  const content = getDoorContent(snapshot.draft);
   try {
     const server = await (content
       ? api.upsertDoor(calendarId, doorIndex, content)
       : api.clearDoor(calendarId, doorIndex));
     updateCalendar(store, calendarId, (calendar) => {
       // A length change during the request needs the door written again, and leaves the settings dirty.
-      const confirmed = mapDoor(calendar, sent.id, (door) =>
-        door.draft === sent.draft && !calendar.dirty.settings ? { ...door, isDirty: false } : door,
+      const confirmed = mapDoor(calendar, snapshot.id, (door) =>
+        door.draft === snapshot.draft && !calendar.dirty.settings ? { ...door, isDirty: false } : door,
       );
       return storeServerAnswer(confirmed, server);
     });
   } catch (error) {
     const code = getRefusalCode(error);
-    if (code === 'DOOR_ALREADY_OPENED') return restoreOpenedDoor(context, calendarId, doorIndex, sent.id);
+    if (code === 'DOOR_ALREADY_OPENED') return restoreOpenedDoor(context, calendarId, doorIndex, snapshot.id);
     if (requeueUnknownMedia(context, calendarId, getMediaIds(content), error)) return;
-    const isEditedSince = !getCalendar(context, calendarId)?.doors.includes(sent);
-    if (!isEditedSince) recordFailure(store, sent.id, code);
+    const isEditedSince = !getCalendar(context, calendarId)?.doors.includes(snapshot);
+    if (!isEditedSince) recordFailure(store, snapshot.id, code);
   }
 }
 

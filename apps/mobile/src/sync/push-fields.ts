@@ -16,12 +16,12 @@ async function pushField(
   field: keyof LocalCalendar['dirty'],
   send: (calendar: LocalCalendar) => Promise<CreatorCalendar>,
 ): Promise<void> {
-  const sent = getCalendar(context, calendarId);
-  if (!sent?.dirty[field]) return;
-  const server = await send(sent);
+  const snapshot = getCalendar(context, calendarId);
+  if (!snapshot?.dirty[field]) return;
+  const server = await send(snapshot);
   updateCalendar(context.store, calendarId, (calendar) =>
     storeServerAnswer(
-      { ...calendar, dirty: { ...calendar.dirty, [field]: calendar[field] !== sent[field] } },
+      { ...calendar, dirty: { ...calendar.dirty, [field]: calendar[field] !== snapshot[field] } },
       server,
     ),
   );

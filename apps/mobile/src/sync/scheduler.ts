@@ -56,7 +56,7 @@ export function startScheduler(context: SyncContext): () => void {
     }
   }
 
-  /** Returns false after a transient failure. One calendar's failure does not hold back the others. */
+  /** Returns false after a transient failure. One calendar's failure does not block the others. */
   async function sendRequests(): Promise<boolean> {
     const { calendars, pendingDeletionIds } = store.getState();
     const tasks = [

@@ -23,7 +23,7 @@ async function createCalendarWithOpenedDoor() {
   return { device, runtime, calendarId };
 }
 
-test('holds back a door until its form is closed', async () => {
+test('defers a door until its form is closed', async () => {
   const { runtime, calendarId } = await createCalendarWithOpenedDoor();
   const endEditing = runtime.actions.beginDoorEditing(calendarId, 5);
   writeQuestion(runtime, calendarId, 5, 'Half-writ');

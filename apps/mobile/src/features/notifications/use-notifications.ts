@@ -62,10 +62,9 @@ export function useNotifications(): void {
   const { notificationsEnabled, hasRequestedNotifications } = usePreferences();
   const { permission, requestPermission } = useNotificationPermission();
   const hasSentCalendar = useAppState((state) => getSentCalendars(state).length > 0);
-  const hasUseForAlerts = notificationsEnabled && hasSentCalendar;
-  const canAlert = hasUseForAlerts && permission === 'granted';
-  const shouldRequestPermission =
-    hasUseForAlerts && permission === 'undetermined' && !hasRequestedNotifications;
+  const needsAlerts = notificationsEnabled && hasSentCalendar;
+  const canAlert = needsAlerts && permission === 'granted';
+  const shouldRequestPermission = needsAlerts && permission === 'undetermined' && !hasRequestedNotifications;
 
   useEventPolling(hasSentCalendar);
   useReminders(canAlert);
