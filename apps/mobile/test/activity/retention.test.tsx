@@ -87,6 +87,17 @@ test('leaves the recipient until the date that the confirmation names', async ()
   });
 });
 
+test('removes a calendar that the server no longer has from the phone', async () => {
+  const { device, openActivity } = await createRunningCalendar();
+  await openActivity();
+  device.network.refuse(/calendars\/[\w-]+$/, 'CALENDAR_NOT_FOUND');
+
+  await chooseMenuItem('Delete calendar');
+  await pressButton('Remove it');
+
+  expect(await waitForEmptyHome()).toBeOnTheScreen();
+});
+
 test('retains the calendar and says so when the deletion fails', async () => {
   const { device, runtime, calendarId, openActivity } = await createRunningCalendar();
   device.network.fail(/^DELETE/);

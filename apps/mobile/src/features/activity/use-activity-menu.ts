@@ -7,6 +7,7 @@ import type { MenuItem } from '../../components/action-menu';
 import type { Runtime } from '../../runtime';
 import { useRuntime } from '../../runtime-context';
 import { useConnection } from '../../store/hooks';
+import { isCalendarGoneError } from '../../sync/handle-rejection';
 import { confirmDeletion } from './confirm-deletion';
 
 async function replaceLink({ actions, api, services }: Runtime, calendar: CreatorCalendar): Promise<void> {
@@ -21,14 +22,28 @@ async function replaceLink({ actions, api, services }: Runtime, calendar: Creato
   router.navigate(`/calendars/${calendar.id}/send`);
 }
 
-async function deleteCalendar({ actions, api, services }: Runtime, calendarId: string): Promise<void> {
+/** Resolves with false when the creator cancels. */
+async function deleteFromServer({ api, services }: Runtime, calendarId: string): Promise<boolean> {
   // The confirmation depends on whether the recipient has kept a copy, which raises no event.
   const calendar = await api.getCalendar(calendarId);
   const options = await confirmDeletion(services.dialogs, calendar, services.clock.getTimeZone());
-  if (!options) return;
-  await api.deleteCalendar(calendarId, options);
+  if (options) await api.deleteCalendar(calendarId, options);
+  return options !== null;
+}
+
+async function deleteCalendar(runtime: Runtime, calendarId: string): Promise<void> {
+  const isConfirmed = await deleteFromServer(runtime, calendarId).catch((error: unknown) => {
+    if (!isCalendarGoneError(error)) throw error;
+    return runtime.services.dialogs.confirm({
+      title: 'Remove it from this phone?',
+      message: 'This calendar is no longer on our server, so this phone has the only copy.',
+      confirmLabel: 'Remove it',
+      isDestructive: true,
+    });
+  });
+  if (!isConfirmed) return;
   router.dismissTo('/');
-  actions.removeCalendar(calendarId);
+  runtime.actions.removeCalendar(calendarId);
 }
 
 export function useActivityMenu(calendar: CreatorCalendar): MenuItem[] {
