@@ -10,6 +10,7 @@ import { registerBodyParser } from './body-parser';
 import { handleError, handleUnknownRoute } from './error-handler';
 import { createLoggerOptions, registerRequestLog } from './logging';
 import { registerRateLimits } from './rate-limits';
+import { registerRequestBatching } from './request-batching';
 import { registerSecurityHeaders } from './security-headers';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
@@ -41,7 +42,8 @@ export async function createHttpServer(dependencies: AppDependencies): Promise<A
   app.setNotFoundHandler(handleUnknownRoute);
 
   registerBodyParser(app);
-  registerRequestLog(app);
+  registerRequestBatching(app);
+  if (config.logLevel === 'debug') registerRequestLog(app);
   registerSecurityHeaders(app);
   await registerRateLimits(app, config.limits);
   await app.register(cookie);
