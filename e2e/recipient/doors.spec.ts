@@ -143,3 +143,18 @@ test('a second reaction replaces the first', async ({ page, showDoor }) => {
     .poll(() => creator.requestPath('GET', '/activity'))
     .toMatchObject({ entries: [{ detail: '😂' }, { kind: 'open' }] });
 });
+
+test('a tap right after a fast scratch is not ignored', async ({ page, showDoor }) => {
+  await showDoor(scratch);
+  await dragFinger(page.getByRole('img', { name: 'Scratch card foil' }), [
+    [0.1, 0.4],
+    [0.3, 0.4],
+    [0.5, 0.4],
+    [0.7, 0.4],
+    [0.9, 0.4],
+  ]);
+
+  await page.getByRole('button', { name: 'Reveal without scratching' }).tap();
+
+  await expect(page.getByRole('group', { name: 'Send a reaction' })).toBeVisible();
+});

@@ -90,6 +90,8 @@ export function ScratchFoil({ color, isCleared, onClear }: ScratchFoilProps): VN
         aria-label="Scratch card foil"
         onPointerDown={startStroke}
         onPointerMove={continueStroke}
+        // Chromium treats a fast stroke as a fling despite `touch-action`, and then ignores the next tap.
+        onTouchMove={(event) => event.preventDefault()}
       />
       <span class={styles.hint} data-started={flakes.length > 0} aria-hidden="true">
         scratch me
