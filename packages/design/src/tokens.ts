@@ -41,7 +41,7 @@ export const THEME_COLORS: Record<'light' | 'dark', ThemeColors> = {
     onPrimary: '#2A1C08',
     success: '#8FD3B6',
     danger: '#FFA8A8',
-    notice: '#3D3620',
+    notice: '#213B58',
     onNotice: '#FBF1DE',
   },
 };

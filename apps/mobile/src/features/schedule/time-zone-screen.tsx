@@ -81,7 +81,7 @@ function TimeZonePicker({ calendar }: CalendarProps): ReactElement {
               }
               detail={
                 option.deviceTime === unlockTime
-                  ? `${unlockTime} there and for you`
+                  ? 'The same time as yours'
                   : `${unlockTime} there is ${option.deviceTime} for you`
               }
               trailing={option.timeZone === timeZone && <Check size={20} color={colors.primary} />}
