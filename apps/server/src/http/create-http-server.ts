@@ -26,6 +26,8 @@ export async function createHttpServer(dependencies: AppDependencies): Promise<A
   const app = Fastify({
     logger: createLoggerOptions(dependencies),
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs at most a line or two, so it needs no logger with an id of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -38,6 +40,10 @@ export async function createHttpServer(dependencies: AppDependencies): Promise<A
   app.setValidatorCompiler(validatorCompiler);
   // The compiler checks responses against their schemas; parsing them again would double the cost of a read.
   app.setSerializerCompiler(() => (response) => JSON.stringify(response));
+  // Compression, Content-Length and the socket would otherwise each scan the string as UTF-8.
+  app.addHook('onSend', (_request, _reply, payload, done) => {
+    done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
 

@@ -46,20 +46,33 @@ async function assertImageAccepted(uploadPath: string): Promise<void> {
 }
 
 /** Returns upright sRGB pixels without metadata. Only a drawing keeps its transparency. */
-async function decodeImage(uploadPath: string, kind: ImageKind): Promise<() => Sharp> {
-  const { data, info } = await sharp(uploadPath, { autoOrient: true, failOn: 'error' })
-    .resize(MAX_IMAGE_SIDE_PIXELS, MAX_IMAGE_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+function openUpload(uploadPath: string, kind: ImageKind, maxWidth: number): Sharp {
+  return sharp(uploadPath, { autoOrient: true, failOn: 'error' })
+    .resize(maxWidth, MAX_IMAGE_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten(kind === 'image' && { background: '#ffffff' })
-    .toColorspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwUndecodable);
-  return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+    .toColorspace('srgb');
 }
 
 async function computeAverageColor(image: Sharp): Promise<string> {
   const pixel = await image.resize(1, 1, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
   return `#${pixel.toString('hex', 0, 3)}`;
+}
+
+async function encodeVariants(
+  mediumImage: Sharp,
+  kind: ImageKind,
+): Promise<[medium: Buffer, thumbnail: Buffer, placeholderColor: string | null]> {
+  const { data, info } = await mediumImage.raw().toBuffer({ resolveWithObject: true });
+  const openPixels = (): Sharp =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  return Promise.all([
+    openPixels().webp(WEBP_OPTIONS).toBuffer(),
+    openPixels()
+      .resize({ width: IMAGE_VARIANT_WIDTHS.thumbnail, withoutEnlargement: true })
+      .webp(WEBP_OPTIONS)
+      .toBuffer(),
+    kind === 'image' ? computeAverageColor(openPixels()) : null,
+  ]);
 }
 
 /** Writes the full-size file and each variant to `outputDirectory`. */
@@ -69,20 +82,14 @@ export async function processImage(
   kind: ImageKind,
 ): Promise<MediaProperties> {
   await assertImageAccepted(uploadPath);
-  const openPixels = await decodeImage(uploadPath, kind);
+  const fullSizeImage = openUpload(uploadPath, kind, MAX_IMAGE_SIDE_PIXELS);
   const fullSizeEncoder =
-    kind === 'image' ? openPixels().jpeg({ quality: JPEG_QUALITY }) : openPixels().png();
-
-  function encodeVariant(width: number): Promise<Buffer> {
-    return openPixels().resize({ width, withoutEnlargement: true }).webp(WEBP_OPTIONS).toBuffer();
-  }
-
-  const [fullSize, medium, thumbnail, placeholderColor] = await Promise.all([
+    kind === 'image' ? fullSizeImage.jpeg({ quality: JPEG_QUALITY }) : fullSizeImage.png();
+  // The variants decode the upload a second time, so that they need not wait for the full size.
+  const [fullSize, [medium, thumbnail, placeholderColor]] = await Promise.all([
     fullSizeEncoder.toBuffer({ resolveWithObject: true }),
-    encodeVariant(IMAGE_VARIANT_WIDTHS.medium),
-    encodeVariant(IMAGE_VARIANT_WIDTHS.thumbnail),
-    kind === 'image' ? computeAverageColor(openPixels()) : null,
-  ]);
+    encodeVariants(openUpload(uploadPath, kind, IMAGE_VARIANT_WIDTHS.medium), kind),
+  ]).catch(throwUndecodable);
   // Node writes the files, because libvips reports a full disk without an error code.
   await writeFile(path.join(outputDirectory, getMediaFileName(kind)), fullSize.data);
   await writeFile(path.join(outputDirectory, getMediaFileName(kind, 'medium')), medium);
