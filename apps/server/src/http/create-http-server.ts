@@ -26,8 +26,6 @@ export async function createHttpServer(dependencies: AppDependencies): Promise<A
   const app = Fastify({
     logger: createLoggerOptions(dependencies),
     logController: new LogController({ disableRequestLogging: true }),
-    // A request logs at most a line or two, so it needs no logger with an id of its own.
-    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
