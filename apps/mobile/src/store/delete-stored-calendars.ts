@@ -8,5 +8,6 @@ export async function deleteStoredCalendars({ storage, mediaFiles }: Services): 
   const allKeys = await storage.getAllKeys();
   const keys = allKeys.filter((key) => KEY_PREFIXES.some((prefix) => key.startsWith(prefix)));
   if (keys.length > 0) await storage.multiRemove(keys);
-  await Promise.all((await mediaFiles.listFileNames()).map(mediaFiles.deleteFile));
+  // `deleteFilesOfRemovedCalendars` can delete a listed file first. Any remaining file is deleted at launch.
+  await Promise.allSettled((await mediaFiles.listFileNames()).map(mediaFiles.deleteFile));
 }
