@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createRuntime } from '../../src/runtime';
@@ -14,6 +15,12 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 const cleanupTasks: (() => void)[] = [];
 afterEach(() => cleanupTasks.splice(0).forEach((runTask) => runTask()));
+
+// A killed app's last write can still create a file, and only the asynchronous `rm` lists again on retry.
+const directories: string[] = [];
+afterAll(() =>
+  Promise.all(directories.map((directory) => rm(directory, { recursive: true, force: true, maxRetries: 5 }))),
+);
 
 /** A fresh install. `now` also sets the clock of the server, which the worker's devices share. */
 export async function createTestDevice({ now = '2026-11-20T10:00:00Z', timeZone = 'Europe/London' } = {}) {
@@ -74,7 +81,8 @@ export async function createTestDevice({ now = '2026-11-20T10:00:00Z', timeZone 
     return runtime;
   }
 
-  cleanupTasks.push(kill, () => rmSync(directory, { recursive: true, force: true, maxRetries: 3 }));
+  cleanupTasks.push(kill);
+  directories.push(directory);
   await setTime(now);
   return {
     services,
